@@ -1,0 +1,50 @@
+import type { AddressInfo } from 'node:net';
+import type { Status } from '@wildfire-map/core/models/status';
+import { createApp, type App } from './app';
+import type { Context, Feature } from './feature';
+import { Poller } from './Poller';
+import { describeStatus, statusRoutes } from './routes/statusRoutes';
+
+export interface Backend {
+  app: App;
+  port: number;
+  status(): Status;
+  /** Polls every provider now, and from then on at each one's own pace. */
+  poll(): Promise<void>;
+  stop(): Promise<void>;
+}
+
+/** Serves what is stored. No provider is asked until the first `poll()`. */
+export async function startBackend(context: Context): Promise<Backend> {
+  const features: Feature[] = [];
+
+  const status = (): Status =>
+    describeStatus(
+      context.clock,
+      features.flatMap((feature) => feature.sources?.() ?? []),
+      features.find((feature) => feature.fetchedAt)?.fetchedAt?.() ?? null,
+    );
+  const pollers = features.map((feature) => new Poller(feature, context.log));
+  const app = await createApp(context);
+  const stop = async (): Promise<void> => {
+    for (const poller of pollers) poller.stop();
+    await app.close();
+    await Promise.all(features.map((feature) => feature.stop?.()));
+  };
+
+  try {
+    statusRoutes(app, status);
+    for (const feature of features) await feature.routes(app);
+    await app.listen({ host: context.config.HOST, port: context.config.PORT });
+  } catch (error) {
+    await stop();
+    throw error;
+  }
+  return {
+    app,
+    port: (app.server.address() as AddressInfo).port,
+    status,
+    poll: async () => void (await Promise.all(pollers.map((poller) => poller.poll()))),
+    stop,
+  };
+}
