@@ -1,0 +1,48 @@
+import type { Piece } from '@wildfire-map/core/cells/piece';
+import type { LatLon } from '@wildfire-map/core/geo';
+import type { DetectionCell } from '@wildfire-map/core/models/detectionCell';
+import type { WindowHours } from '@wildfire-map/core/time';
+
+export interface Look {
+  backendUrl: string;
+  style: 'standard' | 'satellite' | 'hybrid';
+  theme: 'light' | 'dark';
+  language: 'en' | 'fr';
+  /** Null until the backend has described its base map. */
+  basemap: unknown;
+}
+
+export interface DetectionScene {
+  pieces: readonly Piece<DetectionCell>[];
+  withoutLowConfidence: boolean;
+  /** Milliseconds since the epoch. Dots fade from `now` to the far end of the window. */
+  now: number;
+  windowHours: WindowHours;
+}
+
+/** The pixels along each edge that bars and sheets cover. The camera aims at what is left. */
+export interface Insets {
+  top: number;
+  right: number;
+  bottom: number;
+  left: number;
+}
+
+export type Ring = readonly (readonly [lon: number, lat: number])[];
+
+/**
+ * All that the page draws. Each field is a slice, sent only when it changes. In a slice with `pieces`, each piece's
+ * `data` crosses the bridge once for as long as the same object stays in the scene.
+ */
+export interface Scene {
+  look: Look;
+  detections: DetectionScene;
+  selection: (LatLon & { id: string }) | null;
+  /** The outline of the highlighted incident. */
+  incident: Ring | null;
+  user: LatLon | null;
+  insets: Insets;
+  reducedMotion: boolean;
+  /** Tiles that failed are asked for again when this turns true. */
+  online: boolean;
+}
