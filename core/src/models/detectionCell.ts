@@ -1,19 +1,8 @@
 import { z } from 'zod';
 import { DETECTION_ID_LENGTH } from '../cells/packedDetection';
 import { SATELLITES } from '../satellites';
+import { integers, integersOrNull, sameLength } from './columns';
 import { freshnessSchema } from './freshness';
-
-// One native pass per column: checking each number through a schema of its own is too slow on a phone.
-const columnOf = <Value>(isValid: (value: unknown) => boolean, items: object) =>
-  z.custom<Value[]>((column) => Array.isArray(column) && column.every(isValid)).meta({ type: 'array', items });
-
-const integers = columnOf<number>(Number.isInteger, { type: 'integer' });
-const integersOrNull = columnOf<number | null>((value) => value === null || Number.isInteger(value), {
-  type: ['integer', 'null'],
-});
-
-const sameLength = (columns: Record<string, unknown[]>, rows: number): boolean =>
-  Object.values(columns).every((column) => column.length === rows);
 
 export const detectionCellSchema = freshnessSchema.extend({
   detections: z

@@ -1,0 +1,13 @@
+import { z } from 'zod';
+
+// One native pass per column: checking each number through a schema of its own is too slow on a phone.
+export const columnOf = <Value>(isValid: (value: unknown) => boolean, items: object) =>
+  z.custom<Value[]>((column) => Array.isArray(column) && column.every(isValid)).meta({ type: 'array', items });
+
+export const integers = columnOf<number>(Number.isInteger, { type: 'integer' });
+export const integersOrNull = columnOf<number | null>((value) => value === null || Number.isInteger(value), {
+  type: ['integer', 'null'],
+});
+
+export const sameLength = (columns: Record<string, unknown[]>, rows: number): boolean =>
+  Object.values(columns).every((column) => column.length === rows);
