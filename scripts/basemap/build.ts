@@ -1,0 +1,14 @@
+import { buildBoundaries } from './buildBoundaries';
+import { buildCountryTable } from './buildCountryTable';
+
+const STEPS: Record<string, () => void | Promise<void>> = {
+  boundaries: buildBoundaries,
+  countries: buildCountryTable,
+};
+
+const asked = process.argv.slice(2);
+for (const name of asked.length ? asked : Object.keys(STEPS)) {
+  if (!Object.hasOwn(STEPS, name)) throw new Error(`The steps are: ${Object.keys(STEPS).join(', ')}.`);
+  console.log(`Building the ${name}`);
+  await STEPS[name]();
+}
