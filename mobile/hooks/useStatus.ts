@@ -1,0 +1,4 @@
+import { statusCall } from '@/services/calls';
+import { useCachedQuery } from './useCachedQuery';
+
+export const useStatus = () => useCachedQuery(statusCall());

@@ -1,0 +1,107 @@
+import { queryOptions } from '@tanstack/react-query';
+import { formatDataset } from '@wildfire-map/core/dataset';
+import { ApiFailure } from './ApiFailure';
+import { callBackend } from './callBackend';
+import type { ApiCall } from './DataApi';
+import { adoptDataset, recallDataset, useDatasetStore } from './datasetStore';
+import { cacheStore } from './local/cacheStore';
+import { queryClient } from './queryClient';
+
+const FIRST_RETRY_MS = 2000;
+const SLOWEST_RETRY_MS = 20_000;
+
+export interface CachedCall<Data> extends ApiCall<Data> {
+  ttlMs: number;
+  /** True of a reply that lacks something the backend may soon have. It is asked for again before its TTL ends. */
+  isPartial?(data: Data): boolean;
+}
+
+/** Lets the schema type the rest of the call. */
+export const cachedCall = <Data>(call: CachedCall<Data>): CachedCall<Data> => call;
+
+/** A query's value. A failure is part of it, so that what was last known stays on screen during a retry. */
+export interface Holding<Data> {
+  data?: Data;
+  /** When the phone got `data`, by its own clock. */
+  storedAt: number;
+  failure: ApiFailure | null;
+  /** Calls in a row that failed or gave a partial reply. */
+  misses: number;
+  /** When to call again. */
+  dueAt: number;
+}
+
+/** What was stored before this moment is shown, but asked for again. */
+let trustedSince = Date.now();
+
+const queryKeyOf = ({ name, path }: ApiCall<unknown>, epoch: number) => ['backend', epoch, name, path] as const;
+
+/** The backend has confirmed it since the app last woke, and its TTL still runs. */
+export function isCurrent({ storedAt, failure }: Holding<unknown>, ttlMs: number): boolean {
+  const age = Date.now() - storedAt;
+  return !failure && storedAt >= trustedSince && age >= 0 && age < ttlMs;
+}
+
+/** Asks again for all that is on screen, and for the rest when it is next needed. */
+export function revalidateAll(): Promise<void> {
+  trustedSince = Date.now();
+  return queryClient.invalidateQueries();
+}
+
+/** Brings a stored reply into memory, unless one is there already. */
+export async function restore<Data>(call: CachedCall<Data>, epoch: number): Promise<Holding<Data> | undefined> {
+  const queryKey = queryKeyOf(call, epoch);
+  const inMemory = () => queryClient.getQueryData<Holding<Data>>(queryKey);
+  if (inMemory()) return inMemory();
+  const dataset = await recallDataset();
+  const entry = dataset && (await cacheStore.read(formatDataset(dataset), call.path, call.schema));
+  if (!entry || inMemory()) return inMemory();
+
+  const holding = { data: entry.payload, storedAt: Date.parse(entry.fetchedAt), failure: null, misses: 0, dueAt: 0 };
+  if (isCurrent(holding, call.ttlMs) && !call.isPartial?.(holding.data)) holding.dueAt = holding.storedAt + call.ttlMs;
+  queryClient.setQueryData(queryKey, holding);
+  return holding;
+}
+
+async function load<Data>(call: CachedCall<Data>, epoch: number, signal: AbortSignal): Promise<Holding<Data>> {
+  const held = await restore(call, epoch);
+  if (held && held.dueAt > Date.now() && !held.misses && isCurrent(held, call.ttlMs)) return held;
+
+  const misses = (held?.misses ?? 0) + 1;
+  const backOff = (limit: number) => Date.now() + Math.min(limit, FIRST_RETRY_MS * 2 ** (misses - 1));
+  try {
+    const { data, dataset } = await callBackend(call, signal);
+    const storedAt = Date.now();
+    adoptDataset(dataset);
+    void cacheStore.write(formatDataset(dataset), {
+      key: call.path,
+      payload: data,
+      fetchedAt: new Date(storedAt).toISOString(),
+      ttlSec: call.ttlMs / 1000,
+    });
+    if (call.isPartial?.(data)) {
+      return { data, storedAt, failure: null, misses, dueAt: backOff(call.ttlMs) };
+    }
+    return { data, storedAt, failure: null, misses: 0, dueAt: storedAt + call.ttlMs };
+  } catch (failure) {
+    if (!(failure instanceof ApiFailure)) throw failure;
+    const dueAt = failure.isFinal ? Date.now() + call.ttlMs : backOff(SLOWEST_RETRY_MS);
+    return { data: held?.data, storedAt: held?.storedAt ?? 0, failure, misses, dueAt };
+  }
+}
+
+/** The options of a query that shows the stored reply first, then keeps it up to date. */
+export const cachedQuery = <Data>(call: CachedCall<Data>, epoch: number) =>
+  queryOptions({
+    queryKey: queryKeyOf(call, epoch),
+    queryFn: ({ signal }) => load(call, epoch, signal),
+    staleTime: ({ state }) => (state.data && !state.data.failure ? state.data.dueAt - state.dataUpdatedAt : 0),
+    refetchInterval: ({ state }) => Math.max((state.data?.dueAt ?? 0) - Date.now(), FIRST_RETRY_MS / 2),
+  });
+
+/** Forgets every reply, on the phone and in memory. What is on screen is asked for again. */
+export async function clearCachedData(): Promise<void> {
+  await queryClient.cancelQueries();
+  await cacheStore.clear();
+  useDatasetStore.setState(({ epoch }) => ({ epoch: epoch + 1 }));
+}
