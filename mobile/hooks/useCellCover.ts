@@ -4,7 +4,7 @@ import type { Piece } from '@wildfire-map/core/cells/piece';
 import type { Bbox } from '@wildfire-map/core/geo';
 import { cellKey, cellsCovering, cellZoomFor } from '@wildfire-map/core/grid';
 import type { Freshness } from '@wildfire-map/core/models/freshness';
-import { useEffect, useReducer, useState } from 'react';
+import { useEffect, useEffectEvent, useReducer, useState } from 'react';
 import type { ApiFailure } from '@/services/ApiFailure';
 import { cachedQuery } from '@/services/cachedQuery';
 import { cellMemory, type CellLayer } from '@/services/cellMemory';
@@ -61,11 +61,13 @@ export function useCellCover<Data extends Freshness>(layer: CellLayer<Data>, vie
     queryClient,
   );
 
-  useEffect(() => {
-    if (!view) return;
-    memory.release([...cover.wanted, ...cover.pieces.map(({ cell }) => cell)]);
+  useEffect(() => memory.release([...cover.wanted, ...cover.pieces.map(({ cell }) => cell)]));
+
+  const lookForStandIns = useEffectEvent(() => {
     if (detailOf(cover) !== 'full') void memory.restoreStandIns(targets).then((found) => found && redraw());
   });
+  const targetPaths = targets.map((cell) => layer.call(cell).path).join();
+  useEffect(() => lookForStandIns(), [targetPaths, epoch]);
 
   const [pieces, setPieces] = useState(cover.pieces);
   if (!samePieces(pieces, cover.pieces)) setPieces(cover.pieces);

@@ -44,7 +44,7 @@ export function isCurrent({ storedAt, failure }: Holding<unknown>, ttlMs: number
 
 /** Asks again for all that is on screen, and for the rest when it is next needed. */
 export function revalidateAll(): Promise<void> {
-  trustedSince = Date.now();
+  trustedSince = Date.now() + 1;
   return queryClient.invalidateQueries();
 }
 

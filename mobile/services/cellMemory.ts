@@ -96,20 +96,16 @@ export function cellMemory<Data>(layer: CellLayer<Data>, epoch: number) {
       ...stored.filter((cell) => !known.has(cellKey(cell))).map((cell) => ({ cell, data: null, current: false })),
     ];
     const useful = planCover(targets, candidates, () => false).pieces.map(({ cell }) => cell);
-    const missing = new Map(useful.filter((cell) => !known.has(cellKey(cell))).map((cell) => [cellKey(cell), cell]));
+    const unread = new Map(useful.map((cell) => [cellKey(cell), cell]));
+    // A target's own query reads it.
+    for (const key of [...known, ...targets.map(cellKey)]) unread.delete(key);
 
-    let room = layer.capacity;
-    for (const { cell, data } of inMemory)
-      if (useful.some((kept) => cellKey(kept) === cellKey(cell))) room -= layer.weigh(data);
-    let found = false;
-    for (const cell of missing.values()) {
-      if ((heavyCells.get(weightKey(cell)) ?? 0) > room || room <= 0) continue;
-      const { data } = (await restore(layer.call(cell), epoch)) ?? {};
-      if (!data) continue;
-      room -= layer.weigh(data);
-      found = true;
+    let room = layer.capacity / 2;
+    for (const cell of unread.values()) {
+      const holding = room > 0 ? await restore(layer.call(cell), epoch) : undefined;
+      if (holding?.data) room -= layer.weigh(holding.data);
     }
-    return found;
+    return unread.size > 0;
   }
 
   return { held, affordable, release, restoreStandIns };

@@ -1,5 +1,6 @@
 import { DATASET_HEADER, parseDataset } from '@wildfire-map/core/dataset';
 import { AxiosError, create, isAxiosError, isCancel, type CreateAxiosDefaults } from 'axios';
+import { Platform } from 'react-native';
 import { ApiFailure } from './ApiFailure';
 import type { DataApi } from './DataApi';
 
@@ -11,8 +12,8 @@ export function createHttpDataApi(baseURL: string, overrides?: CreateAxiosDefaul
     timeout: CALL_TIMEOUT_MS,
     transitional: { clarifyTimeoutError: true },
     validateStatus: null,
-    // The system's HTTP cache must ask the backend each time, or its copy would pass for a fresh reply.
-    headers: { 'Cache-Control': 'max-age=0' },
+    // A copy in the HTTP cache must never pass for a fresh reply. A phone keeps none, since the app could not erase it.
+    headers: { 'Cache-Control': Platform.OS === 'web' ? 'max-age=0' : 'no-store' },
     ...overrides,
   });
 
