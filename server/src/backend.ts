@@ -2,6 +2,8 @@ import type { AddressInfo } from 'node:net';
 import type { Status } from '@wildfire-map/core/models/status';
 import { createApp, type App } from './app';
 import type { Context, Feature } from './feature';
+import { weather } from './features/weather';
+import { webApp } from './features/webApp';
 import { Poller } from './Poller';
 import { describeStatus, statusRoutes } from './routes/statusRoutes';
 
@@ -14,9 +16,10 @@ export interface Backend {
   stop(): Promise<void>;
 }
 
-/** Serves what is stored. No provider is asked until the first `poll()`. */
-export async function startBackend(context: Context): Promise<Backend> {
-  const features: Feature[] = [];
+/** Serves what is stored, and the web app if given its folder. No provider is asked until the first `poll()`. */
+export async function startBackend(context: Context, webRoot?: string): Promise<Backend> {
+  const features: Feature[] = [weather(context)];
+  if (webRoot) features.push(webApp(webRoot));
 
   const status = (): Status =>
     describeStatus(

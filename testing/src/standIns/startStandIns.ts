@@ -1,0 +1,35 @@
+import type { Clock } from '@wildfire-map/core/time';
+import type { FeedRow } from '../feeds/feedRow';
+import { listReplayFiles, readRecordedRows } from '../feeds/recordings';
+import { rowFeed } from '../feeds/rowFeed';
+import { FireGenerator, type GeneratorOptions } from '../generator/FireGenerator';
+import { FirmsStandIn } from './FirmsStandIn';
+import type { StandInData } from './standInRoute';
+import { StandInServer } from './StandInServer';
+import { WeatherStandIn } from './WeatherStandIn';
+
+/** Where the stand-ins' data comes from. With none of these, every feed is empty. */
+export interface StandInOptions {
+  rows?: FeedRow[];
+  /** Recorded files, or folders of them. */
+  replay?: string[];
+  generate?: GeneratorOptions;
+}
+
+export type StandIns = Awaited<ReturnType<typeof startStandIns>>;
+
+/** Every provider, on one loopback port. */
+export async function startStandIns(clock: Clock, { rows = [], replay = [], generate }: StandInOptions = {}) {
+  const data: StandInData = {
+    generator: generate ? new FireGenerator(generate) : null,
+    replayFiles: listReplayFiles(replay),
+  };
+  const providers = {
+    firms: new FirmsStandIn(data.generator ?? rowFeed(rows.concat(readRecordedRows(data.replayFiles)))),
+    weather: new WeatherStandIn(),
+  };
+  const routes = Object.values(providers).flatMap((provider) => provider.routes);
+  const server = new StandInServer(routes, clock);
+  await server.listen();
+  return Object.assign(server, providers, data);
+}
