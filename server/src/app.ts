@@ -11,6 +11,7 @@ import {
 import type { Context } from './feature';
 import { answerError } from './http/answerError';
 import { HttpError } from './http/HttpError';
+import { limitRates } from './http/limitRates';
 import { prepareJson, sendPrepared, type PreparedReply } from './http/preparedReply';
 import { VERSION } from './paths';
 
@@ -18,8 +19,9 @@ const MAX_BODY_BYTES = 1024;
 const REQUEST_TIMEOUT_MS = 30_000;
 
 // There is no request logger, because an address or a path would tell where a user is.
-const newFastify = (log: Context['log']) =>
+const newFastify = (log: Context['log'], trustProxy: string[]) =>
   Fastify({
+    trustProxy,
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     forceCloseConnections: true,
@@ -28,9 +30,12 @@ const newFastify = (log: Context['log']) =>
 
 export type App = ReturnType<typeof newFastify>;
 
-/** Fastify with what every route shares: validation, errors, CORS, the dataset header and the OpenAPI document. */
-export async function createApp({ dataset, log }: Pick<Context, 'dataset' | 'log'>): Promise<App> {
-  const app = newFastify(log);
+/** Fastify with what every route shares: validation, errors, CORS, rate limits, the dataset header and OpenAPI. */
+export async function createApp(
+  { dataset, log }: Pick<Context, 'dataset' | 'log'>,
+  trustedProxies: string[] = [],
+): Promise<App> {
+  const app = newFastify(log, trustedProxies);
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(answerError(log));
@@ -50,6 +55,7 @@ export async function createApp({ dataset, log }: Pick<Context, 'dataset' | 'log
     exposedHeaders: [DATASET_HEADER, FETCHED_AT_HEADER, 'retry-after'],
     maxAge: 86_400,
   });
+  limitRates(app);
 
   await app.register(swagger, {
     openapi: { openapi: '3.1.0', info: { title: 'Wildfire Map', version: VERSION } },

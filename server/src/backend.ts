@@ -2,6 +2,7 @@ import type { AddressInfo } from 'node:net';
 import type { Status } from '@wildfire-map/core/models/status';
 import { createApp, type App } from './app';
 import type { Context, Feature } from './feature';
+import { diagnosticsFeature } from './features/diagnosticsFeature';
 import { weather } from './features/weather';
 import { webApp } from './features/webApp';
 import { Poller } from './Poller';
@@ -18,7 +19,7 @@ export interface Backend {
 
 /** Serves what is stored, and the web app if given its folder. No provider is asked until the first `poll()`. */
 export async function startBackend(context: Context, webRoot?: string): Promise<Backend> {
-  const features: Feature[] = [weather(context)];
+  const features: Feature[] = [weather(context), diagnosticsFeature(context)];
   if (webRoot) features.push(webApp(webRoot));
 
   const status = (): Status =>
@@ -28,7 +29,7 @@ export async function startBackend(context: Context, webRoot?: string): Promise<
       features.find((feature) => feature.fetchedAt)?.fetchedAt?.() ?? null,
     );
   const pollers = features.map((feature) => new Poller(feature, context.log));
-  const app = await createApp(context);
+  const app = await createApp(context, context.config.TRUST_PROXY);
   const stop = async (): Promise<void> => {
     for (const poller of pollers) poller.stop();
     await app.close();

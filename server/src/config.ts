@@ -8,9 +8,22 @@ const origin = (fallback: string) =>
 
 const portMessage = 'must be a port number, 0 to 65535';
 
+const proxyMessage = 'must be "none", or a list of "loopback", addresses and ranges such as 10.0.0.0/8';
+
+/** A range of every address would let any client name itself. */
+const isProxy = (text: string): boolean =>
+  z.union([z.literal('loopback'), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]).safeParse(text).success &&
+  !text.endsWith('/0');
+
 const configSchema = z.object({
   PORT: z.coerce.number(portMessage).int(portMessage).min(0, portMessage).max(65_535, portMessage).default(8080),
   HOST: z.string().default('127.0.0.1'),
+  TRUST_PROXY: z
+    .string()
+    .default('loopback')
+    .transform((text) => text.trim().toLowerCase())
+    .transform((text) => (text === 'none' ? [] : text.split(/[\s,]+/)))
+    .refine((proxies) => proxies.every(isProxy), proxyMessage),
   DATA_DIR: z.string().default('data'),
   CONTACT: z
     .string()
