@@ -1,0 +1,103 @@
+import { hash } from 'node:crypto';
+import type { Source } from '@wildfire-map/core/satellites';
+import { DAY_MS, HOUR_MS, MINUTE_MS, toIsoDate, toMinute } from '@wildfire-map/core/time';
+import type { Config } from '../config';
+import { askProvider, ProviderError, type ProviderReply } from '../providers/askProvider';
+import { areaPath, bulkPath, DAYS_BEFORE_TODAY, MAX_AREA_DAYS, type BulkFile } from '../providers/firms/firmsPaths';
+import { readFirmsCsv } from '../providers/firms/readFirmsCsv';
+import type { Delivery, DetectionStore } from '../store/DetectionStore';
+import { DAY_MINUTES, dayOf, firstKeptDay, spanOfDays } from './days';
+import type { DetectionRows } from './detectionRows';
+import { buildSnapshot, type Snapshot } from './snapshot';
+import { addSpan, covers, type SourceRecord } from './sourceRecord';
+
+/** Ten times the largest real file. */
+export const MAX_REPLY_BYTES = 400e6;
+const TIMEOUT_MS = 5 * MINUTE_MS;
+
+/** The small file reaches back at least 24 h. This leaves 6 h for rows that arrive late. */
+const SMALL_FILE_WITHIN_MS = 18 * HOUR_MS;
+
+export type IngestConfig = Pick<Config, 'FIRMS_URL' | 'FIRMS_KEY' | 'CONTACT'>;
+
+export interface Publication {
+  records: SourceRecord[];
+  /** Null when no row has changed since the last one. */
+  snapshot: Snapshot | null;
+}
+
+/** By the newest row and not the last answer, because a frozen feed answers too. */
+const fileFor = ({ newestObservation }: SourceRecord, now: number): BulkFile =>
+  newestObservation !== null && now - newestObservation <= SMALL_FILE_WITHIN_MS ? '24h' : '7d';
+
+function newestOf({ newestObservation }: SourceRecord, { minute }: DetectionRows, now: number): number | null {
+  const last = toMinute(now);
+  const newest = minute.reduce((found, time) => (time > found && time <= last ? time : found), 0) * MINUTE_MS;
+  return Math.max(newest, newestObservation ?? 0) || null;
+}
+
+/** Brings FIRMS's files into the store. A call that throws has stored nothing of the reply that failed. */
+export class FirmsIngest {
+  private changed = true;
+
+  constructor(
+    private readonly store: DetectionStore,
+    private readonly config: IngestConfig,
+  ) {}
+
+  async pollBulk(source: Source, now: number): Promise<void> {
+    const before = this.store.record(source);
+    const file = fileFor(before, now);
+    // The large file holds all that the small one does, but not the other way round.
+    const known = file === '7d' && before.lastReply?.file !== file ? null : before.lastReply;
+    const since = known?.lastModified;
+    const reply = await this.ask(bulkPath(source, file), since ? { 'if-modified-since': since } : {});
+    const span = { first: (dayOf(now) - DAYS_BEFORE_TODAY[file]) * DAY_MINUTES, last: toMinute(now) };
+    const record = { ...before, lastSuccess: now, covered: addSpan(before.covered, span) };
+    if (reply.status === 304 && since) return this.save(record, now);
+
+    const digest = hash('sha1', reply.body);
+    record.lastReply = { file, lastModified: reply.headers.get('last-modified'), digest };
+    if (digest === known?.digest) return this.save(record, now);
+
+    const { rows, skipped } = readFirmsCsv(reply.body.toString(), source);
+    this.save({ ...record, skipped, newestObservation: newestOf(before, rows, now) }, now, { rows, span });
+  }
+
+  /** Asks the keyed API for the kept days that are older than the bulk files and that no reply has covered. */
+  async backfill(source: Source, now: number): Promise<void> {
+    const key = this.config.FIRMS_KEY;
+    if (!key) return;
+    const firstBulkDay = dayOf(now) - DAYS_BEFORE_TODAY['7d'];
+    for (let day = firstKeptDay(now); day < firstBulkDay; day++) {
+      const record = this.store.record(source);
+      const isMissing = (date: number): boolean => date < firstBulkDay && !covers(record, spanOfDays(date, 1));
+      let days = 0;
+      while (days < MAX_AREA_DAYS && isMissing(day + days)) days++;
+      if (!days) continue;
+      const reply = await this.ask(areaPath(key, source, days, toIsoDate(day * DAY_MS)));
+      const { rows } = readFirmsCsv(reply.body.toString(), source);
+      const span = spanOfDays(day, days);
+      const newestObservation = newestOf(record, rows, now);
+      this.save({ ...record, newestObservation, covered: addSpan(record.covered, span) }, now, { rows, span });
+    }
+  }
+
+  publish(): Publication {
+    const snapshot = this.changed ? buildSnapshot(this.store.allRows()) : null;
+    this.changed = false;
+    return { records: this.store.records(), snapshot };
+  }
+
+  private async ask(path: string, headers?: Record<string, string>): Promise<ProviderReply> {
+    const { FIRMS_URL, CONTACT } = this.config;
+    const url = FIRMS_URL + path;
+    const reply = await askProvider({ url, contact: CONTACT, maxBytes: MAX_REPLY_BYTES, timeoutMs: TIMEOUT_MS, headers });
+    if (reply.status === 206) throw new ProviderError('the reply is only part of the file');
+    return reply;
+  }
+
+  private save(record: SourceRecord, now: number, delivery?: Delivery): void {
+    if (this.store.save(record, firstKeptDay(now), delivery)) this.changed = true;
+  }
+}

@@ -1,0 +1,102 @@
+import { DEGREE_UNITS } from '@wildfire-map/core/cells/packedDetection';
+import { bboxContains, type Bbox } from '@wildfire-map/core/geo';
+import { cellsCovering, latToY, lonToX, tileIndex, type CellId } from '@wildfire-map/core/grid';
+import { parseId } from './detectionId';
+import { pickRows, type DetectionRows } from './detectionRows';
+import { addRow, emptyIdTable, findRow, type IdTable } from './idTable';
+
+/** A key names a tile of this zoom, which is finer than any bin. */
+export const KEY_ZOOM = 16;
+
+/** Every stored detection, never changed once built. Rows are in Morton order, so any tile is one run of them. */
+export interface Snapshot {
+  rows: DetectionRows;
+  keys: Uint32Array<ArrayBuffer>;
+  ids: IdTable;
+}
+
+/** Minutes since the epoch, both included. */
+export interface MinuteSpan {
+  first: number;
+  last: number;
+}
+
+function spreadBits(value: number): number {
+  value = (value | (value << 8)) & 0x00ff00ff;
+  value = (value | (value << 4)) & 0x0f0f0f0f;
+  value = (value | (value << 2)) & 0x33333333;
+  return (value | (value << 1)) & 0x55555555;
+}
+
+const mortonCode = (x: number, y: number): number => (spreadBits(x) | (spreadBits(y) << 1)) >>> 0;
+
+/** One stable counting-sort pass over 16 bits of the keys. */
+function sortByHalf(keys: Uint32Array, order: Uint32Array, shift: number) {
+  const starts = new Uint32Array(0x10001);
+  for (let place = 0; place < keys.length; place++) starts[((keys[place] >>> shift) & 0xffff) + 1]++;
+  for (let digit = 1; digit < starts.length; digit++) starts[digit] += starts[digit - 1];
+  const sorted = { keys: new Uint32Array(keys.length), order: new Uint32Array(keys.length) };
+  for (let place = 0; place < keys.length; place++) {
+    const target = starts[(keys[place] >>> shift) & 0xffff]++;
+    sorted.keys[target] = keys[place];
+    sorted.order[target] = order[place];
+  }
+  return sorted;
+}
+
+export function buildSnapshot(unsorted: DetectionRows): Snapshot {
+  const codes = new Uint32Array(unsorted.count);
+  const places = new Uint32Array(unsorted.count);
+  for (let row = 0; row < unsorted.count; row++) {
+    const x = tileIndex(lonToX(unsorted.lon[row] / DEGREE_UNITS), KEY_ZOOM);
+    const y = tileIndex(latToY(unsorted.lat[row] / DEGREE_UNITS), KEY_ZOOM);
+    codes[row] = mortonCode(x, y);
+    places[row] = row;
+  }
+  const byLowHalf = sortByHalf(codes, places, 0);
+  const { keys, order } = sortByHalf(byLowHalf.keys, byLowHalf.order, 16);
+  const rows = pickRows(unsorted, order);
+  const ids = emptyIdTable(rows.count);
+  for (let row = 0; row < rows.count; row++) addRow(ids, rows, row);
+  return { rows, keys, ids };
+}
+
+/** What to transfer, so that a snapshot changes thread without being copied. */
+export const buffersOf = ({ rows, keys, ids }: Snapshot): ArrayBuffer[] => [rows.buffer, keys.buffer, ids.buffer];
+
+/** The first row from `start` whose key is at least `key`; `end` if there is none before it. */
+export function firstRowFrom(keys: Uint32Array, key: number, start = 0, end = keys.length): number {
+  while (start < end) {
+    const middle = (start + end) >>> 1;
+    if (keys[middle] < key) start = middle + 1;
+    else end = middle;
+  }
+  return start;
+}
+
+export const keysPerTile = (z: number): number => 4 ** (KEY_ZOOM - z);
+
+/** The rows of a tile, of any age: from `start`, up to but without `end`. */
+export function rowRange({ keys }: Snapshot, { z, x, y }: CellId): { start: number; end: number } {
+  const firstKey = mortonCode(x, y) * keysPerTile(z);
+  const start = firstRowFrom(keys, firstKey);
+  return { start, end: firstRowFrom(keys, firstKey + keysPerTile(z), start) };
+}
+
+/** -1 when there is no such detection. */
+export const rowOfId = ({ ids, rows }: Snapshot, id: string): number => findRow(ids, rows, ...parseId(id));
+
+export function visitRows(snapshot: Snapshot, box: Bbox, span: MinuteSpan, visitor: (row: number) => void): void {
+  const [west, south, east, north] = box;
+  const size = Math.max((east - west) / 360 + (west > east ? 1 : 0), latToY(south) - latToY(north));
+  // Tiles of about half the box's size: a few of them cover it with little to spare.
+  const z = Math.min(KEY_ZOOM, Math.floor(1 - Math.log2(size)));
+  const { lat, lon, minute } = snapshot.rows;
+  for (const tile of cellsCovering(box, z)) {
+    const { start, end } = rowRange(snapshot, tile);
+    for (let row = start; row < end; row++) {
+      if (minute[row] < span.first || minute[row] > span.last) continue;
+      if (bboxContains(box, lat[row] / DEGREE_UNITS, lon[row] / DEGREE_UNITS)) visitor(row);
+    }
+  }
+}

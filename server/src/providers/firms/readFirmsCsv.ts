@@ -1,0 +1,139 @@
+import { DEGREE_UNITS } from '@wildfire-map/core/cells/packedDetection';
+import { readConfidence } from '@wildfire-map/core/confidence';
+import { SATELLITES, type Source } from '@wildfire-map/core/satellites';
+import Papa from 'papaparse';
+import { emptyRows, joinRows, NO_FRP, type DetectionRows } from '../../detections/detectionRows';
+import { ProviderError } from '../askProvider';
+import {
+  dateReader,
+  readNight,
+  readNumber,
+  readProvisional,
+  readSatellite,
+  readTime,
+  remembering,
+} from './firmsFields';
+
+export interface FirmsFile {
+  /** In the file's order, duplicates included. */
+  rows: DetectionRows;
+  skipped: number;
+}
+
+const REQUIRED = ['latitude', 'longitude', 'acq_date', 'acq_time', 'satellite', 'confidence', 'daynight'] as const;
+const OPTIONAL = ['frp', 'scan', 'track', 'version'] as const;
+type Column = (typeof REQUIRED | typeof OPTIONAL)[number];
+
+const HEADER_WITHIN_CHARS = 16_384;
+const CHUNK_CHARS = 256 * 1024;
+/** No readable row is shorter, which bounds how many a file can hold. */
+const MIN_ROW_CHARS = 18;
+
+const lettersOf = (name: string): string => name.toLowerCase().replace(/[^a-z\d]/g, '');
+
+/** A reply is accepted by its header alone, since errors can come with HTTP 200. */
+function findHeader(text: string) {
+  for (const { 0: line, index } of text.slice(0, HEADER_WITHIN_CHARS).matchAll(/[^\r\n]+/g)) {
+    const { data, meta } = Papa.parse<string[]>(line, { delimitersToGuess: [',', ';', '\t', '|'] });
+    const names = (data[0] ?? []).map(lettersOf);
+    if (!names.includes('latitude') && !names.includes('acqdate')) continue;
+    const placeOf = (column: Column): number => names.indexOf(lettersOf(column));
+    const missing = REQUIRED.filter((column) => placeOf(column) < 0);
+    if (missing.length) throw new ProviderError(`the table's header lacks ${missing.join(', ')}`);
+    const columns = [...REQUIRED, ...OPTIONAL];
+    const repeated = columns.find((column) => names.lastIndexOf(lettersOf(column)) !== placeOf(column));
+    if (repeated) throw new ProviderError(`the table's header has ${repeated} twice`);
+    const at = Object.fromEntries(columns.map((column) => [column, placeOf(column)])) as Record<Column, number>;
+    return { at, width: names.findLastIndex(Boolean) + 1, delimiter: meta.delimiter, end: index + line.length };
+  }
+  throw new ProviderError('the text is not a FIRMS table in UTF-8: it has no header with latitude and longitude');
+}
+
+const hundredths = (fields: string[], place: number): number =>
+  place < 0 ? NaN : Math.round(readNumber(fields[place]) * 100);
+
+const pixelSize = (size: number): number => (size > 0 && size <= 0xffff ? size : 0);
+
+/** Writes a row's fields to `rows`, or gives the first column that cannot be read. */
+function rowWriter(text: string, at: Record<Column, number>, rows: DetectionRows, source: Source | undefined) {
+  const date = remembering(dateReader(text));
+  const time = remembering(readTime);
+  const satelliteOf = remembering(readSatellite);
+  const nightOf = remembering(readNight);
+  const provisional = remembering(readProvisional);
+  const confidenceOf = SATELLITES.map(({ instrument }) =>
+    remembering((value) => readConfidence(instrument, value) ?? NaN),
+  );
+  return (fields: string[], row: number): Column | null => {
+    const lat = readNumber(fields[at.latitude]);
+    if (!(Math.abs(lat) <= 90)) return 'latitude';
+    const lon = readNumber(fields[at.longitude]);
+    if (!(Math.abs(lon) <= 180)) return 'longitude';
+    const dayStart = date(fields[at.acq_date]);
+    if (Number.isNaN(dayStart)) return 'acq_date';
+    const minuteOfDay = time(fields[at.acq_time]);
+    if (Number.isNaN(minuteOfDay)) return 'acq_time';
+    const satellite = satelliteOf(fields[at.satellite]);
+    if (Number.isNaN(satellite) || (source && SATELLITES[satellite].source !== source)) return 'satellite';
+    const confidence = confidenceOf[satellite](fields[at.confidence]);
+    if (Number.isNaN(confidence)) return 'confidence';
+    const night = nightOf(fields[at.daynight]);
+    if (Number.isNaN(night)) return 'daynight';
+    const frp = hundredths(fields, at.frp);
+
+    rows.lat[row] = Math.round(lat * DEGREE_UNITS);
+    rows.lon[row] = Math.round(lon * DEGREE_UNITS);
+    rows.minute[row] = dayStart + minuteOfDay;
+    rows.satellite[row] = satellite;
+    rows.confidence[row] = confidence;
+    rows.night[row] = night;
+    rows.frp[row] = Math.abs(frp) < -NO_FRP ? frp : NO_FRP;
+    rows.scan[row] = pixelSize(hundredths(fields, at.scan));
+    rows.track[row] = pixelSize(hundredths(fields, at.track));
+    rows.provisional[row] = at.version < 0 ? 0 : provisional(fields[at.version]);
+    return null;
+  };
+}
+
+const isBlank = (field: string): boolean => !field.trim();
+
+/**
+ * Reads any FIRMS table. An unreadable row, or one that is not from `source`, is skipped and counted. A file that is
+ * not a table, is cut off or has no readable row throws a ProviderError that names the cause.
+ */
+export function readFirmsCsv(text: string, source?: Source): FirmsFile {
+  const { at, width, delimiter, end } = findHeader(text);
+  const rows = emptyRows(Math.ceil(text.length / MIN_ROW_CHARS));
+  const write = rowWriter(text, at, rows, source);
+  let count = 0;
+  let skipped = 0;
+  let firstFault: string | undefined;
+  let endsShort = false;
+
+  const readRow = (fields: string[]): void => {
+    if (fields.every(isBlank)) return;
+    endsShort = fields.length < width;
+    const fits = fields.length === width || (!endsShort && fields.slice(width).every(isBlank));
+    const fault = fits ? write(fields, count) : 'number of fields';
+    if (fault) skipped++;
+    else count++;
+    firstFault ??= fault ?? undefined;
+  };
+  // Papa Parse takes `chunk` for text too, though its types know it only for files.
+  const inChunks = {
+    delimiter,
+    chunkSize: CHUNK_CHARS,
+    chunk({ data, errors, meta }: Papa.ParseResult<string[]>): void {
+      if (errors.length) throw new ProviderError('a quotation mark in the table is not closed');
+      if (!data.length && text.length - end - meta.cursor > CHUNK_CHARS) {
+        throw new ProviderError(`a row is over the limit of ${CHUNK_CHARS} characters`);
+      }
+      data.forEach(readRow);
+    },
+  };
+  Papa.parse<string[]>(text.slice(end), inChunks);
+
+  if (endsShort) throw new ProviderError('the last row has too few fields, so the table is cut off');
+  if (skipped && !count) throw new ProviderError(`no row can be read: the first has a bad ${firstFault}`);
+  return { rows: joinRows([rows], count), skipped };
+}
