@@ -9,6 +9,7 @@ import {
 import { toIso, type Clock } from '@wildfire-map/core/time';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { App } from '../app';
+import type { Answer } from '../diagnostics/DiagnosticsDesk';
 import type { DiagnosticsThread } from '../diagnostics/DiagnosticsThread';
 import { HttpError } from '../http/HttpError';
 
@@ -21,7 +22,7 @@ export async function diagnosticsRoutes(app: App, thread: DiagnosticsThread, clo
     return async ({ body }: FastifyRequest, reply: FastifyReply): Promise<Receipt> => {
       if (waiting >= MAX_WAITING_CALLS) throw new HttpError(429, 'Too many calls are waiting. Try again in a minute.');
       waiting++;
-      const answer = await thread.call((desk) => desk[method](String(body), clock())).finally(() => waiting--);
+      const answer = await thread.call<Answer>((desk) => desk[method](String(body), clock())).finally(() => waiting--);
       if (typeof answer !== 'string') throw new HttpError(answer.status, answer.message);
       reply.header('cache-control', 'no-store');
       return { fetchedAt: toIso(clock()), outcome: answer };
