@@ -1,0 +1,28 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+
+export type MapRoutes = { Map: undefined };
+export type StatisticsRoutes = { Statistics: undefined };
+export type PlacesRoutes = { Places: undefined };
+
+export type SettingsRoutes = {
+  Settings: undefined;
+  Choice: { preference: 'language' | 'units' | 'mapStyle' };
+  About: undefined;
+};
+
+export type TabRoutes = {
+  MapTab: NavigatorScreenParams<MapRoutes> | undefined;
+  StatisticsTab: NavigatorScreenParams<StatisticsRoutes> | undefined;
+  PlacesTab: NavigatorScreenParams<PlacesRoutes> | undefined;
+  SettingsTab: NavigatorScreenParams<SettingsRoutes> | undefined;
+};
+
+/** Screens beside `Tabs` cover the tab bar, and can be opened from any tab. */
+export type RootRoutes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined };
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- merges into the library's interface
+    interface RootParamList extends RootRoutes {}
+  }
+}

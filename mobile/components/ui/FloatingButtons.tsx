@@ -1,0 +1,41 @@
+import type { StyleProp, ViewStyle } from 'react-native';
+import { RADIUS, SHADOW, SIZE } from '@/constants/theme';
+import { themedStyles } from '@/hooks/themedStyles';
+import { useTheme } from '@/hooks/useTheme';
+import { Glass } from './Glass';
+import type { IconName } from './Icon';
+import { IconButton } from './IconButton';
+
+export interface FloatingButton {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+  active?: boolean;
+  testID?: string;
+}
+
+/** Buttons joined in a column over the map. `style` places the group. */
+export function FloatingButtons({ buttons, style }: { buttons: FloatingButton[]; style?: StyleProp<ViewStyle> }) {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  return (
+    <Glass style={[styles.group, style]}>
+      {buttons.map(({ active, ...button }, index) => (
+        // Keyed by place, so that a button which changes its label keeps the focus.
+        <IconButton
+          key={index}
+          {...button}
+          color={active ? colors.onAccent : colors.text}
+          style={[styles.button, index > 0 && styles.joined, active && styles.active]}
+        />
+      ))}
+    </Glass>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  group: { borderRadius: RADIUS.group, overflow: 'hidden', boxShadow: SHADOW },
+  button: { width: SIZE.floatingButton, height: SIZE.floatingButton },
+  joined: { borderTopWidth: 1, borderTopColor: colors.divider },
+  active: { backgroundColor: colors.accent },
+}));

@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SIZE, SPACE } from '@/constants/theme';
+import { themedStyles } from '@/hooks/themedStyles';
+import { useBottomInset } from '@/hooks/useBottomInset';
+
+interface ScreenProps {
+  /** False for a screen that holds its own list, which then pads its end with `useBottomInset`. */
+  scroll?: boolean;
+  children: ReactNode;
+}
+
+/** The body of a screen under a stack's header: clear of the notch and the tab bar, and centred when wide. */
+export function Screen({ scroll = true, children }: ScreenProps) {
+  const styles = useStyles();
+  const { left, right } = useSafeAreaInsets();
+  const bottom = useBottomInset();
+  return (
+    <View style={[styles.screen, { paddingLeft: left, paddingRight: right }]}>
+      {scroll ? (
+        <ScrollView
+          automaticallyAdjustKeyboardInsets
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, styles.padded, { paddingBottom: bottom + SPACE.xl }]}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={[styles.content, styles.screen]}>{children}</View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  content: { flexGrow: 1, width: '100%', maxWidth: SIZE.content, alignSelf: 'center' },
+  padded: { gap: SPACE.xl, padding: SPACE.lg },
+}));

@@ -1,0 +1,103 @@
+import { useState, type ReactNode } from 'react';
+import { Modal, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SIZE, SPACE } from '@/constants/theme';
+import { useBottomInset } from '@/hooks/useBottomInset';
+import { useTheme } from '@/hooks/useTheme';
+import { SheetPanel } from './SheetPanel';
+
+export interface SheetProps {
+  /** Names the sheet for screen readers, and heads it unless `header` is given. */
+  title: string;
+  header?: ReactNode;
+  /** Stays in sight under the scrolling body. */
+  footer?: ReactNode;
+  children: ReactNode;
+  /** Without it, the sheet cannot be dismissed. */
+  onClose?: () => void;
+  /** Dims and blocks everything else. Otherwise the sheet lies over its parent, which stays usable. */
+  modal?: boolean;
+  /** False when the child scrolls by itself, as a FlashList does. */
+  scroll?: boolean;
+  /** The share of the screen that a non-modal sheet opens to. */
+  peek?: number;
+  /** How much of its parent the sheet covers, from the bottom and, as a side panel, from the left. Zeros once it is gone. */
+  onHeightChange?: (bottom: number, left: number) => void;
+  testID?: string;
+}
+
+/** Over the map, this much stays uncovered, so that the selected item is always in sight. */
+const MAP_STRIP = 120;
+
+/** A bottom sheet, open while mounted. On wide screens it is a side panel, or a centred dialog if modal. */
+export function Sheet(props: SheetProps) {
+  const { modal, title, onClose, peek = 0.5 } = props;
+  const { colors } = useTheme();
+  const window = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const tabBar = useBottomInset();
+  const [measured, setMeasured] = useState<number>();
+
+  const wide = window.width >= SIZE.wide;
+  const bottom = modal ? 0 : tabBar;
+  const room = (measured ?? window.height - bottom) - insets.top;
+  const fullHeight = room - (modal || wide ? 2 * SPACE.md : Math.min(MAP_STRIP, room / 5));
+
+  const stage = (
+    <View
+      onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setMeasured(layout.height)}
+      style={[
+        styles.stage,
+        { bottom, paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
+        wide && (modal ? styles.centred : styles.beside),
+      ]}
+    >
+      <SheetPanel
+        {...props}
+        wide={wide}
+        fullHeight={fullHeight}
+        peekHeight={modal || wide ? fullHeight : Math.min(fullHeight, room * peek)}
+        offset={{ bottom, left: insets.left }}
+      />
+    </View>
+  );
+  if (!modal) return stage;
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={title}
+      onRequestClose={() => onClose?.()}
+    >
+      <GestureHandlerRootView style={[styles.fill, { backgroundColor: colors.scrim }]}>
+        <View
+          aria-hidden
+          testID="scrim"
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onClose}
+          style={styles.fill}
+        />
+        {stage}
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  stage: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    justifyContent: 'flex-end',
+    overflow: 'hidden',
+    pointerEvents: 'box-none',
+  },
+  centred: { alignItems: 'center', justifyContent: 'center' },
+  beside: { alignItems: 'flex-start' },
+});

@@ -1,0 +1,22 @@
+import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { SIZE } from '@/constants/theme';
+
+export interface TouchableProps extends Omit<PressableProps, 'style'> {
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The base of every control: large enough for a thumb, and dimmed while pressed or disabled. */
+export function Touchable({ style, role = 'button', ...props }: TouchableProps) {
+  return (
+    <Pressable
+      {...props}
+      role={role}
+      style={({ pressed }) => [styles.target, style, (pressed || props.disabled) && styles.dimmed]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: SIZE.target, minWidth: SIZE.target },
+  dimmed: { opacity: 0.5 },
+});

@@ -1,0 +1,2 @@
+/** Phones apply the system's font scale themselves. */
+export const textSize = (points: number): number => points;
