@@ -1,4 +1,4 @@
-import type { GeoJSONSource, LayerSpecification, Map as MapLibre, SourceSpecification } from 'maplibre-gl';
+import type { GeoJSONSource, GeoJSONSourceSpecification, LayerSpecification, Map as MapLibre, SourceSpecification } from 'maplibre-gl';
 import type { Scene } from '../bridge/scene';
 
 export interface OverlayStyle {
@@ -14,6 +14,8 @@ export type GeoData = Exclude<Parameters<GeoJSONSource['setData']>[0], string>;
 /** Something drawn between the base map and the detections. List it in `overlays.ts`. */
 export interface Overlay {
   name: string;
+  /** It shows only where clustering is off, so its data is not worked out before the map gets there. */
+  closeUpOnly?: boolean;
   /** What `style` and `data` read from the scene. They run again when one of these values changes, or the look. */
   inputs(scene: Scene): unknown[];
   /** Null draws nothing. Only what differs from the last result is touched. Leave GeoJSON sources empty here. */
@@ -24,4 +26,4 @@ export interface Overlay {
   featureAt?(map: MapLibre, point: { x: number; y: number }): string | null;
 }
 
-export const EMPTY_SOURCE: SourceSpecification = { type: 'geojson', data: { type: 'FeatureCollection', features: [] } };
+export const EMPTY_SOURCE: GeoJSONSourceSpecification = { type: 'geojson', data: { type: 'FeatureCollection', features: [] } };

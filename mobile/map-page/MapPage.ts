@@ -1,0 +1,151 @@
+import { UNCLUSTERED_FROM_ZOOM } from '@wildfire-map/core/grid';
+import { wrapLon, type LatLon } from '@wildfire-map/core/geo';
+import type { LngLat, Map as MapLibre, MapMouseEvent } from 'maplibre-gl';
+import type { Camera, CameraCommand } from './bridge/appMessage';
+import type { PageMessage } from './bridge/pageMessage';
+import type { Scene } from './bridge/scene';
+import { MapCamera } from './camera/MapCamera';
+import { toLatLon, type Size } from './camera/viewport';
+import { createMap } from './createMap';
+import { MapStyler } from './MapStyler';
+import { ClusterDive } from './marks/ClusterDive';
+import { dotOf } from './marks/clusterPoints';
+import { MarkLayer } from './marks/MarkLayer';
+import { MarkPainter } from './marks/MarkPainter';
+import { markTap, type MarkTap } from './marks/markTap';
+import type { MapReading } from './probe';
+
+const latLonOf = ({ lat, lng }: LngLat): LatLon => ({ lat, lon: wrapLon(lng) });
+
+/** The running map: it draws each scene that it is given, and reports what the user does. */
+export class MapPage {
+  private readonly size: Size = { width: innerWidth || 1, height: innerHeight || 1 };
+  private readonly painter = new MarkPainter(document.getElementById('marks') as HTMLCanvasElement);
+  private readonly marks = new MarkLayer(this.painter);
+  private readonly dive = new ClusterDive();
+  private readonly map: MapLibre;
+  private readonly camera: MapCamera;
+  private readonly styler: MapStyler;
+  /** Some browsers send a click when the finger lifts from a long press. */
+  private wasLongPress = false;
+
+  constructor(
+    private scene: Scene,
+    camera: Camera | null,
+    private readonly send: (message: PageMessage) => void,
+  ) {
+    this.map = createMap(this.size, camera, scene.reducedMotion);
+    this.styler = new MapStyler(this.map);
+    this.camera = new MapCamera(this.map, this.size, scene, (view) => {
+      this.send({ type: 'camera', view });
+      this.restyle();
+      if (view.settled) this.continueDive();
+    });
+    this.listen();
+    this.camera.report(true);
+    this.show(scene, true);
+  }
+
+  show(scene: Scene, isFirst = false): void {
+    const before = this.scene;
+    this.scene = scene;
+    this.marks.load(scene);
+    this.draw();
+    if (isFirst || scene.detections !== before.detections) this.send({ type: 'drawn', total: this.marks.total });
+
+    this.camera.show(scene);
+    this.restyle();
+    if (scene.online && !before.online) this.styler.retryFailedTiles();
+    if (!this.map.isMoving()) this.continueDive();
+  }
+
+  move(command: CameraCommand): void {
+    this.dive.follow(null);
+    this.camera.run(command);
+  }
+
+  read(): MapReading {
+    const view = this.camera.viewport;
+    const { isLoaded } = this.styler;
+    return {
+      idle: isLoaded && !this.map.isMoving() && this.map.loaded(),
+      camera: { ...toLatLon(view), zoom: view.zoom },
+      marks: this.marks.placed
+        .filter(({ x, y }) => x >= 0 && x < view.width && y >= 0 && y < view.height)
+        .map(({ mark, x, y }) => ({
+          ...toLatLon(mark),
+          x,
+          y,
+          kind: dotOf(mark) ? 'dot' : 'badge',
+          id: dotOf(mark)?.id,
+          count: mark.count,
+          high: mark.high,
+          label: dotOf(mark) ? undefined : this.painter.countText(mark.count, this.scene.look.language),
+        })),
+      selection: this.scene.selection?.id ?? null,
+      layers: isLoaded ? this.map.getLayersOrder() : [],
+    };
+  }
+
+  features(layer: string): Record<string, unknown>[] {
+    if (!this.styler.isLoaded || !this.map.getLayer(layer)) return [];
+    return this.map.queryRenderedFeatures({ layers: [layer] }).map(({ properties }) => ({ ...properties }));
+  }
+
+  private listen(): void {
+    const { map } = this;
+    // MapLibre fires this in the frame that it is about to draw, so the marks never lag the ground.
+    map.on('move', () => this.draw());
+    map.on('click', (event) => this.tap(event));
+    // MapLibre raises this for a right click, and by its own timer for a held touch.
+    map.on('contextmenu', ({ lngLat }) => {
+      this.wasLongPress = true;
+      this.send({ type: 'longPress', point: latLonOf(lngLat) });
+    });
+    // Only real input raises this; the mouse events that a browser makes up after a touch do not.
+    addEventListener('pointerdown', () => {
+      this.wasLongPress = false;
+      this.dive.follow(null);
+    });
+    map.on('wheel', () => this.dive.follow(null));
+    map.on('error', (event) => {
+      if ('sourceId' in event) this.styler.noteFailure(String(event.sourceId));
+      else this.send({ type: 'error', error: { kind: 'script', message: event.error.message } });
+    });
+    addEventListener('resize', () => {
+      // A hidden tab has no size. The map keeps its own, and so its place.
+      if (innerWidth === 0 || innerHeight === 0) return;
+      if (innerWidth === this.size.width && innerHeight === this.size.height) return;
+      Object.assign(this.size, { width: innerWidth, height: innerHeight });
+      map.resize();
+    });
+  }
+
+  private draw(): void {
+    this.marks.draw(this.camera.viewport, this.scene);
+  }
+
+  private restyle(): void {
+    this.styler.show(this.scene, this.camera.viewport.zoom >= UNCLUSTERED_FROM_ZOOM);
+  }
+
+  private tap({ point, lngLat }: MapMouseEvent): void {
+    if (this.wasLongPress) return;
+    const tap = markTap(this.marks.placed, point, this.camera.viewport, this.scene.insets);
+    if (tap) return this.act(tap);
+    const feature = this.styler.featureAt(point);
+    this.send(feature ? { type: 'overlayTap', tap: { ...feature, ...latLonOf(lngLat) } } : { type: 'emptyTap' });
+  }
+
+  private act(tap: MarkTap): void {
+    if (tap.kind === 'detection') return this.send({ type: 'detectionTap', detection: tap.detection });
+    if (tap.kind === 'list') return this.send({ type: 'listTap', detections: tap.detections, box: tap.box });
+    this.dive.follow(tap.mark);
+    this.camera.run({ kind: 'ease', to: { ...toLatLon(tap.centre), zoom: tap.zoom } });
+  }
+
+  private continueDive(): void {
+    const step = this.dive.next(this.marks.placed, this.camera.viewport, this.scene.insets);
+    if (step) this.act(step);
+  }
+}

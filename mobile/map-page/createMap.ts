@@ -1,0 +1,46 @@
+import { latToY, yToLat } from '@wildfire-map/core/grid';
+import { LngLat, Map as MapLibre, setWorkerUrl } from 'maplibre-gl';
+import type { Camera } from './bridge/appMessage';
+import { keepOnWorld, MAX_ZOOM } from './camera/aim';
+import type { Size } from './camera/viewport';
+
+/** MapLibre's worker as text, put in by the build. */
+declare const MAPLIBRE_WORKER: string;
+
+const WHOLE_WORLD: Camera = { lat: 20, lon: 10, zoom: -2 };
+
+/** A flat, north-up map with no style yet. `size` is kept up to date by the caller. */
+export function createMap(size: Size, camera: Camera | null, reduceMotion: boolean): MapLibre {
+  // The ending makes MapLibre start a classic worker, the one kind that a page with no origin can start from a blob.
+  setWorkerUrl(`${URL.createObjectURL(new Blob([MAPLIBRE_WORKER], { type: 'text/javascript' }))}#.cjs`);
+
+  const { lat, lon, zoom } = camera ?? WHOLE_WORLD;
+  const map = new MapLibre({
+    container: 'map',
+    center: [lon, lat],
+    zoom,
+    minZoom: -2,
+    maxZoom: MAX_ZOOM,
+    // MapLibre's own rule fills the screen's height, which shows less than half the world on a phone.
+    transformConstrain(centre, wanted) {
+      const kept = keepOnWorld({ ...size, x: 0, y: latToY(centre.lat), zoom: wanted });
+      return { center: new LngLat(centre.lng, yToLat(kept.y)), zoom: kept.zoom };
+    },
+    maxPitch: 0,
+    dragRotate: false,
+    touchPitch: false,
+    boxZoom: false,
+    // A thumb wobbles, most of all in a long press.
+    clickTolerance: 8,
+    attributionControl: false,
+    trackResize: false,
+    reduceMotion,
+    fadeDuration: reduceMotion ? 0 : 150,
+    // The styles are checked in tests instead of on every start.
+    validateStyle: false,
+    maxTileCacheSize: 48,
+  });
+  map.touchZoomRotate.disableRotation();
+  map.keyboard.disableRotation();
+  return map;
+}

@@ -1,0 +1,36 @@
+import type { Scene } from '../bridge/scene';
+import type { Viewport } from '../camera/viewport';
+import { clusterPoints, levelFor, type Mark } from './clusterPoints';
+import type { MarkPainter } from './MarkPainter';
+import { MarkPoints, type MarkPoint } from './MarkPoints';
+import { placeMarks, type Placed } from './placeMarks';
+
+/** The dots and badges. They are clustered again only when the data or the level changes. */
+export class MarkLayer {
+  /** What the last frame showed. */
+  placed: Placed<Mark>[] = [];
+  points: MarkPoint[] = [];
+  private readonly reader = new MarkPoints();
+  private level = NaN;
+  private marks: Mark[] = [];
+
+  constructor(private readonly painter: MarkPainter) {}
+
+  get total(): number {
+    return this.marks.reduce((sum, { count }) => sum + count, 0);
+  }
+
+  load({ detections }: Scene): void {
+    const points = this.reader.read(detections);
+    if (points !== this.points) this.level = NaN;
+    this.points = points;
+  }
+
+  draw(view: Viewport, scene: Scene): void {
+    const level = levelFor(view.zoom);
+    if (level !== this.level) this.marks = clusterPoints(this.points, level);
+    this.level = level;
+    this.placed = placeMarks(this.marks, view);
+    this.painter.paint(this.placed, view, scene);
+  }
+}

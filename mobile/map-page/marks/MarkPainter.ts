@@ -1,0 +1,147 @@
+import { rankOf, type PackedDetection } from '@wildfire-map/core/cells/packedDetection';
+import { CONFIDENCE_LEVELS, type ConfidenceLevel } from '@wildfire-map/core/confidence';
+import type { Scene } from '../bridge/scene';
+import { toWorld, type Viewport, type XY } from '../camera/viewport';
+import { BADGE_FONT } from '../fonts';
+import { dotOf, type Mark } from './clusterPoints';
+import { badgeLook, DOT_BOX_PX, DOT_LOOKS, DOT_RIM, groundLook, opacityAt } from './markLook';
+import { placeMarks, type Placed } from './placeMarks';
+
+const SELECTION_RADIUS_PX = 15;
+const BADGE_PADDING_PX = 12;
+
+/**
+ * Paints the marks on a canvas over the map. Unlike a MapLibre layer, which is re-tiled on a worker and swapped in tile
+ * by tile, every frame shows one whole set of marks, and a style change does not touch it.
+ */
+export class MarkPainter {
+  private readonly context: CanvasRenderingContext2D;
+  private sprites = new Map<ConfidenceLevel, HTMLCanvasElement>();
+  private pixelRatio = 0;
+  private numbers = { language: '', format: (count: number) => String(count) };
+
+  constructor(private readonly canvas: HTMLCanvasElement) {
+    this.context = contextOf(canvas);
+  }
+
+  countText(count: number, language: string): string {
+    if (language !== this.numbers.language) this.numbers = { language, format: new Intl.NumberFormat(language).format };
+    return this.numbers.format(count);
+  }
+
+  paint(placed: readonly Placed<Mark>[], view: Viewport, scene: Scene): void {
+    this.clear(view);
+    const { selection, user, detections } = scene;
+    const selected: [PackedDetection, XY][] = [];
+    for (const place of placed) {
+      const dot = dotOf(place.mark);
+      if (!dot) this.badge(place, scene);
+      else if (dot.id === selection?.id) selected.push([dot, place]);
+      else this.dot(levelOf(dot), place, opacityAt(dot.minute, detections));
+    }
+    if (user) for (const place of placeMarks([toWorld(user)], view)) this.userDot(place, scene);
+    for (const [dot, place] of selected) this.dot(levelOf(dot), place, 1, 1.25);
+    if (selection) for (const place of placeMarks([toWorld(selection)], view)) this.selectionRing(place, scene);
+  }
+
+  private clear({ width, height }: Viewport): void {
+    const { canvas, context } = this;
+    if (this.pixelRatio !== devicePixelRatio) this.sprites.clear();
+    const ratio = (this.pixelRatio = devicePixelRatio);
+    const [across, down] = [Math.round(width * ratio), Math.round(height * ratio)];
+    if (canvas.width !== across || canvas.height !== down) Object.assign(canvas, { width: across, height: down });
+    context.setTransform(ratio, 0, 0, ratio, 0, 0);
+    context.clearRect(0, 0, width + 1, height + 1);
+    context.textAlign = 'center';
+  }
+
+  /** Thousands of dots can be in view, so each shape is drawn once and then stamped. */
+  private sprite(level: ConfidenceLevel): HTMLCanvasElement {
+    let sprite = this.sprites.get(level);
+    if (sprite) return sprite;
+    sprite = document.createElement('canvas');
+    sprite.width = sprite.height = Math.ceil(DOT_BOX_PX * this.pixelRatio * 1.25);
+    const context = contextOf(sprite);
+    const scale = sprite.width / DOT_BOX_PX;
+    const { path, fill, stroke, strokeWidth } = DOT_LOOKS[level];
+    const shape = new Path2D(path);
+    context.setTransform(scale, 0, 0, scale, sprite.width / 2, sprite.height / 2);
+    context.lineJoin = 'round';
+    Object.assign(context, { strokeStyle: DOT_RIM.colour, lineWidth: strokeWidth + 2 * DOT_RIM.width }).stroke(shape);
+    Object.assign(context, { fillStyle: fill }).fill(shape);
+    Object.assign(context, { strokeStyle: stroke, lineWidth: strokeWidth }).stroke(shape);
+    this.sprites.set(level, sprite);
+    return sprite;
+  }
+
+  private dot(level: ConfidenceLevel, { x, y }: XY, opacity: number, scale = 1): void {
+    const side = DOT_BOX_PX * scale;
+    this.context.globalAlpha = opacity;
+    this.context.drawImage(this.sprite(level), x - side / 2, y - side / 2, side, side);
+    this.context.globalAlpha = 1;
+  }
+
+  private badge({ mark, x, y }: Placed<Mark>, { look }: Scene): void {
+    const { context } = this;
+    const { height, fontSize, fill, text } = badgeLook(mark.count);
+    const label = this.countText(mark.count, look.language);
+    context.font = `${fontSize}px ${BADGE_FONT}`;
+    const width = Math.max(height, Math.min(56, context.measureText(label).width + BADGE_PADDING_PX));
+
+    context.beginPath();
+    context.roundRect(x - width / 2, y - height / 2, width, height, height / 2);
+    context.globalAlpha = 0.28;
+    this.stroke(fill, 8);
+    context.globalAlpha = 1;
+    this.fill(fill);
+    this.stroke(DOT_RIM.colour, 1.5);
+    context.fillStyle = text;
+    // Digits stand 0.7 em tall. Engines disagree about the "middle" baseline.
+    context.fillText(label, x, y + fontSize * 0.35, width - 7);
+
+    const corner = (height / 2) * Math.SQRT1_2;
+    if (mark.high > 0) this.dot('high', { x: x + (width - height) / 2 + corner + 1, y: y - corner - 1 }, 1, 0.72);
+  }
+
+  private userDot(place: XY, { look }: Scene): void {
+    const { user } = groundLook(look);
+    this.circle(place, 17);
+    this.context.globalAlpha = 0.2;
+    this.fill(user);
+    this.context.globalAlpha = 1;
+    this.circle(place, 7.5);
+    this.fill(user);
+    this.stroke(DOT_RIM.colour, 2.5);
+  }
+
+  private selectionRing(place: XY, { look }: Scene): void {
+    const { ink, casing } = groundLook(look);
+    this.circle(place, SELECTION_RADIUS_PX);
+    this.stroke(casing, 6);
+    this.stroke(ink, 3);
+  }
+
+  private circle({ x, y }: XY, radius: number): void {
+    this.context.beginPath();
+    this.context.arc(x, y, radius, 0, 2 * Math.PI);
+  }
+
+  private fill(colour: string): void {
+    this.context.fillStyle = colour;
+    this.context.fill();
+  }
+
+  private stroke(colour: string, width: number): void {
+    this.context.strokeStyle = colour;
+    this.context.lineWidth = width;
+    this.context.stroke();
+  }
+}
+
+const levelOf = (detection: PackedDetection): ConfidenceLevel => CONFIDENCE_LEVELS[rankOf(detection)];
+
+function contextOf(canvas: HTMLCanvasElement): CanvasRenderingContext2D {
+  const context = canvas.getContext('2d');
+  if (!context) throw new Error('The page has no 2D canvas');
+  return context;
+}
