@@ -4,7 +4,7 @@ import type { XY } from './camera/viewport';
 import { FONT_FACES } from './fonts';
 import { OVERLAYS } from './overlays/overlays';
 import { OverlayStack } from './overlays/OverlayStack';
-import { baseStyle, OVERLAY_ANCHOR } from './style/baseStyle';
+import { baseStyle, OVERLAYS_BEFORE_LAYER } from './style/baseStyle';
 
 /** Keeps MapLibre's style in step with the scene: the base map and the overlays, always set as one. */
 export class MapStyler {
@@ -58,7 +58,8 @@ export class MapStyler {
 
   private restyle(look: Look): void {
     this.look = look;
-    const style = this.overlays.layInto({ 'font-faces': FONT_FACES, ...baseStyle(look) }, OVERLAY_ANCHOR);
+    const base = baseStyle({ ...look, mapStyle: look.style, baseMap: look.basemap });
+    const style = this.overlays.layInto({ ...base, 'font-faces': FONT_FACES }, OVERLAYS_BEFORE_LAYER);
     document.documentElement.lang = look.language;
     document.body.style.background = groundColourOf(style);
     if (this.state === 'none') this.state = 'loading';

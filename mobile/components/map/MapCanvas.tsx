@@ -98,7 +98,6 @@ export function MapCanvas({ ref, scene, initialCamera, label, ...handlers }: Map
     <MapFrame
       key={`${run} ${backendUrl}`}
       html={html}
-      backendUrl={backendUrl}
       label={label}
       onMessage={handleMessage}
       onKilled={handleKilled}

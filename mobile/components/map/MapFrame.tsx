@@ -1,21 +1,15 @@
 import { useMemo, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { WebView } from 'react-native-webview';
-import { originOf } from '@/map-page/bridge/pageHtml';
 import type { MapFrameProps } from './MapFrameProps';
 
 // The WebView hands an address that is not on this list to the system's browser, without asking the guard below.
 const ASK_FOR_EVERY_ADDRESS = ['*'];
 
-export function MapFrame({ html, backendUrl, label, onMessage, onKilled }: MapFrameProps) {
+export function MapFrame({ html, label, onMessage, onKilled }: MapFrameProps) {
   const webView = useRef<WebView>(null);
   const started = useRef(false);
-  // A page with no origin gets no HTTP cache, so it takes the backend's. Nothing is loaded from this address.
-  const origin = originOf(backendUrl);
-  const baseUrl = origin
-    ? `${origin.toLowerCase().replace(/^(http:.*):80$|^(https:.*):443$/, '$1$2')}/`
-    : 'about:blank';
-  const source = useMemo(() => ({ html, baseUrl }), [html, baseUrl]);
+  const source = useMemo(() => ({ html }), [html]);
 
   return (
     <WebView
@@ -32,10 +26,15 @@ export function MapFrame({ html, backendUrl, label, onMessage, onKilled }: MapFr
       onContentProcessDidTerminate={onKilled}
       onRenderProcessGone={onKilled}
       originWhitelist={ASK_FOR_EVERY_ADDRESS}
-      onShouldStartLoadWithRequest={({ url }) => !started.current && (url === baseUrl || url === 'about:blank')}
+      onShouldStartLoadWithRequest={({ url }) => !started.current && url === 'about:blank'}
       setSupportMultipleWindows={false}
       allowsLinkPreview={false}
+      // The addresses of tiles tell where the user has looked, so none is kept on disk.
+      incognito
+      cacheEnabled={false}
       domStorageEnabled={false}
+      geolocationEnabled={false}
+      allowFileAccess={false}
       thirdPartyCookiesEnabled={false}
       textInteractionEnabled={false}
       setBuiltInZoomControls={false}

@@ -30,7 +30,7 @@ const collect = (detections: PackedDetection[], scene: DetectionScene): GeoData 
     type: 'Feature',
     geometry: { type: 'Polygon', coordinates: [footprintOf(detection)] },
     properties: {
-      colour: DOT_LOOKS[CONFIDENCE_LEVELS[rankOf(detection)]].colour,
+      colour: DOT_LOOKS[CONFIDENCE_LEVELS[rankOf(detection)]].fill,
       strength: opacityAt(detection.minute, scene) ** 3,
     },
   })),
