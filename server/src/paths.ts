@@ -8,4 +8,6 @@ const root = fileURLToPath(new URL('../..', import.meta.url));
 /** A file that ships with the product, by its path from the repository's root. */
 export const packagePath = (...parts: string[]): string => join(root, ...parts);
 
+export const WEB_ROOT = packagePath('mobile/dist/web');
+
 export const VERSION: string = JSON.parse(readFileSync(packagePath('package.json'), 'utf8')).version;

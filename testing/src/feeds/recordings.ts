@@ -1,96 +1,75 @@
 import { readdirSync, readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
-import { toMinute } from '@wildfire-map/core/time';
-import Papa from 'papaparse';
+import { DEGREE_UNITS } from '@wildfire-map/core/cells/packedDetection';
+import { confidenceText } from '@wildfire-map/core/confidence';
+import { SATELLITES } from '@wildfire-map/core/satellites';
+import { MINUTE_MS } from '@wildfire-map/core/time';
+import { NO_FRP, type DetectionRows } from '@wildfire-map/server/detections/detectionRows';
+import { readFirmsCsv } from '@wildfire-map/server/providers/firms/readFirmsCsv';
 import type { FeedRow } from './feedRow';
-
-/** Its message names the path and the cause. */
-export class RecordingError extends Error {}
 
 const RECORDING = /\.(csv|csv\.gz|geojson|json)$/i;
 const DETECTIONS = /\.csv(\.gz)?$/i;
-const REQUIRED_COLUMNS = ['latitude', 'longitude', 'acq_date', 'acq_time', 'satellite', 'confidence'];
 
-// In the order of SATELLITES.
-const SATELLITE_NAMES = [/^(n|snpp)$/i, /^(n20|1)$/i, /^(n21|2)$/i, /^t(erra)?$/i, /^a(qua)?$/i];
+export interface Recording {
+  rows: FeedRow[];
+  /** The times of the first and the last row. */
+  span: { first: number; last: number } | null;
+  /** What was left out, and why. */
+  notes: string[];
+}
 
 /** The files among these paths, and the recordings inside the folders among them. */
 export function listReplayFiles(paths: string[]): string[] {
   return paths.flatMap((path) => {
     const entry = statSync(path, { throwIfNoEntry: false });
-    if (!entry) throw new RecordingError(`${path}: there is no such file or folder`);
+    if (!entry) throw new Error(`${path}: there is no such file or folder`);
     const candidates = entry.isDirectory() ? readdirSync(path).map((name) => join(path, name)) : [path];
     const files = candidates.filter((file) => RECORDING.test(file)).sort();
-    if (files.length === 0) throw new RecordingError(`${path}: only .csv, .csv.gz, .geojson and .json can be replayed`);
+    if (files.length === 0) throw new Error(`${path}: only .csv, .csv.gz, .geojson and .json can be replayed`);
     return files;
   });
 }
 
-function readText(file: string): string {
-  try {
-    const bytes = readFileSync(file);
-    return new TextDecoder().decode(/\.gz$/i.test(file) ? gunzipSync(bytes) : bytes);
-  } catch (error) {
-    throw new RecordingError(`${file}: it cannot be read (${(error as Error).message})`);
-  }
+function feedRowAt(rows: DetectionRows, row: number): FeedRow {
+  const satellite = rows.satellite[row];
+  const { instrument } = SATELLITES[satellite];
+  return {
+    satellite,
+    minute: rows.minute[row],
+    latitude: rows.lat[row] / DEGREE_UNITS,
+    longitude: rows.lon[row] / DEGREE_UNITS,
+    confidence: confidenceText(instrument, rows.confidence[row]),
+    frp: rows.frp[row] === NO_FRP ? undefined : rows.frp[row] / 100,
+    scan: rows.scan[row] / 100 || undefined,
+    track: rows.track[row] / 100 || undefined,
+    version: `${instrument === 'MODIS' ? '6.1' : '2.0'}${rows.provisional[row] ? 'URT' : 'NRT'}`,
+    daynight: rows.night[row] ? 'N' : 'D',
+  };
 }
 
-/** Null when the file is no FIRMS table. */
-function readTable(file: string): FeedRow[] | null {
-  const text = readText(file);
-  const headerAt = text.search(/^.*\bacq_date\b/im);
-  if (headerAt < 0) return null;
-  const { data, meta } = Papa.parse<Record<string, string | undefined>>(text.slice(headerAt), {
-    header: true,
-    skipEmptyLines: 'greedy',
-    transformHeader: (name) => name.trim().toLowerCase(),
-    // A spreadsheet may have saved decimal commas, which would split the field when it is served.
-    transform: (value) => value.trim().replace(',', '.'),
-  });
-  const missing = REQUIRED_COLUMNS.filter((name) => !meta.fields?.includes(name));
-  if (missing.length > 0) throw new RecordingError(`${file}: it has no column named ${missing.join(' or ')}`);
-
-  return data.map((record, index): FeedRow => {
-    const refuse = (cause: string): never => {
-      throw new RecordingError(`${file}: data row ${index + 1} ${cause}`);
-    };
-    const satellite = SATELLITE_NAMES.findIndex((name) => name.test(record.satellite ?? ''));
-    if (satellite < 0) refuse('names no known satellite');
-    const [, year, month, day] = /^(\d{4})[-/.](\d\d?)[-/.](\d\d?)$/.exec(record.acq_date ?? '') ?? [];
-    if (!year) refuse('needs its acq_date as YYYY-MM-DD, because day and month could be confused');
-    const time =
-      /^(\d\d?:\d\d|\d{1,4})$/
-        .exec(record.acq_time ?? '')?.[0]
-        .replace(':', '')
-        .padStart(4, '0') ?? '';
-    const at = Date.parse(
-      `${year}-${month.padStart(2, '0')}-${day.padStart(2, '0')}T${time.slice(0, 2)}:${time.slice(2)}Z`,
-    );
-    if (Number.isNaN(at)) refuse('has an acq_date or acq_time that is no real time');
-    return {
-      satellite,
-      minute: toMinute(at),
-      latitude: record.latitude ?? '',
-      longitude: record.longitude ?? '',
-      confidence: record.confidence?.toLowerCase() ?? '',
-      frp: record.frp,
-      scan: record.scan,
-      track: record.track,
-      brightness: record.bright_ti4 ?? record.brightness,
-      background: record.bright_ti5 ?? record.bright_t31,
-      version: record.version,
-      daynight: record.daynight,
-    };
-  });
-}
-
-/** The rows of every FIRMS table among these files. Other tables that lie beside them are passed over. */
-export function readRecordedRows(files: string[]): FeedRow[] {
+/** The rows of every FIRMS table among these files. Tables of something else that lie beside them are passed over. */
+export function readRecording(files: string[]): Recording {
   const tables = files.filter((file) => DETECTIONS.test(file));
-  const read = tables.map(readTable).filter((rows) => rows !== null);
-  if (tables.length > 0 && read.length === 0) {
-    throw new RecordingError(`${tables[0]}: it is not a FIRMS file, as it has no column named acq_date`);
+  const rows: FeedRow[] = [];
+  const notes: string[] = [];
+  for (const file of tables) {
+    try {
+      const bytes = readFileSync(file);
+      const text = new TextDecoder().decode(/\.gz$/i.test(file) ? gunzipSync(bytes) : bytes);
+      if (tables.length > 1 && !/latitude/i.test(text)) {
+        notes.push(`${file}: passed over, as it has no latitude column`);
+        continue;
+      }
+      const table = readFirmsCsv(text);
+      for (let row = 0; row < table.rows.count; row++) rows.push(feedRowAt(table.rows, row));
+      if (table.skipped > 0) notes.push(`${file}: ${table.skipped} unreadable rows left out`);
+    } catch (error) {
+      throw new Error(`${file}: ${(error as Error).message}`, { cause: error });
+    }
   }
-  return read.flat();
+  rows.sort((a, b) => a.minute - b.minute);
+  const last = rows.at(-1);
+  return { rows, notes, span: last ? { first: rows[0].minute * MINUTE_MS, last: last.minute * MINUTE_MS } : null };
 }

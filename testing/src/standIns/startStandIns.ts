@@ -1,6 +1,6 @@
 import type { Clock } from '@wildfire-map/core/time';
 import type { FeedRow } from '../feeds/feedRow';
-import { listReplayFiles, readRecordedRows } from '../feeds/recordings';
+import { listReplayFiles, readRecording } from '../feeds/recordings';
 import { rowFeed } from '../feeds/rowFeed';
 import { FireGenerator, type GeneratorOptions } from '../generator/FireGenerator';
 import { FirmsStandIn } from './FirmsStandIn';
@@ -24,12 +24,13 @@ export async function startStandIns(clock: Clock, { rows = [], replay = [], gene
     generator: generate ? new FireGenerator(generate) : null,
     replayFiles: listReplayFiles(replay),
   };
+  const recording = readRecording(data.replayFiles);
   const providers = {
-    firms: new FirmsStandIn(data.generator ?? rowFeed(rows.concat(readRecordedRows(data.replayFiles)))),
+    firms: new FirmsStandIn(data.generator ?? rowFeed(rows.concat(recording.rows))),
     weather: new WeatherStandIn(),
   };
   const routes = Object.values(providers).flatMap((provider) => provider.routes);
   const server = new StandInServer(routes, clock);
   await server.listen();
-  return Object.assign(server, providers, data);
+  return Object.assign(server, providers, data, { recording });
 }

@@ -1,0 +1,5 @@
+import { buildWebApp } from '../buildApp';
+import { bundleServer } from '../bundleServer';
+
+buildWebApp();
+bundleServer();

@@ -1,0 +1,3 @@
+import { runTool } from '../tools';
+
+runTool('eslint', ['.', '--max-warnings', '0', ...process.argv.slice(2)]);

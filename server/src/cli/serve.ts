@@ -1,0 +1,86 @@
+import { existsSync } from 'node:fs';
+import { networkInterfaces } from 'node:os';
+import { join } from 'node:path';
+import { startBackend, type Backend } from '../backend';
+import type { Config } from '../config';
+import type { Context } from '../feature';
+import { WEB_ROOT } from '../paths';
+import { print, printError } from './terminal';
+
+export type Service = Omit<Context, 'log'>;
+
+const STOP_LIMIT_MS = 10_000;
+
+function explainFailure(error: NodeJS.ErrnoException, { HOST, PORT, DATA_DIR }: Config): string {
+  if (error.code === 'EADDRINUSE') return `Port ${PORT} is in use. Stop what is using it, or set PORT to another.`;
+  if (error.syscall === 'listen' || error.syscall === 'getaddrinfo') {
+    return `Cannot listen on ${HOST}, port ${PORT} (${error.code}). Check HOST and PORT.`;
+  }
+  if (error.syscall === 'mkdir' || error.code?.startsWith('SQLITE_')) {
+    return `Cannot use the data folder ${DATA_DIR} (${error.message}). Check DATA_DIR.`;
+  }
+  return error.message;
+}
+
+function addressesOf(host: string, port: number): string[] {
+  const own = Object.values(networkInterfaces()).flatMap((addresses) => addresses ?? []);
+  const everywhere = host === '0.0.0.0' || host === '::';
+  const hosts = everywhere ? own.filter(({ family }) => family === 'IPv4').map(({ address }) => address) : [host];
+  return hosts.map((name) => `http://${name.includes(':') ? `[${name}]` : name}:${port}`);
+}
+
+/** Returns a test of whether the backend is stopping. */
+function stopOnSignals(backend: Backend): () => boolean {
+  let stopping = false;
+  const stop = (): void => {
+    // Ctrl+C arrives twice under npm: from the terminal, and passed on.
+    if (stopping) return;
+    stopping = true;
+    setTimeout(() => process.exit(1), STOP_LIMIT_MS);
+    void backend.stop().then(() => {
+      print('Stopped.');
+      process.exit();
+    });
+  };
+  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, stop);
+  return () => stopping;
+}
+
+function reportFirstPoll(backend: Backend, demoCommand: string): void {
+  const { sources } = backend.status();
+  const failing = sources.filter(({ state }) => state === 'failing');
+  if (failing.length < sources.length || sources.length === 0) {
+    const behind = failing.length > 0 ? ` Still failing: ${failing.map(({ id }) => id).join(', ')}.` : '';
+    print(`Ready.${behind}`);
+  } else {
+    print(`No provider answered. The backend serves what it has, and keeps trying.`);
+    print(`To see the app on sample data, with no network, run: ${demoCommand}`);
+  }
+}
+
+/** Starts the backend and its polling, and keeps the operator told. Gives the port. */
+export async function serve(
+  service: Service,
+  { withWebApp, buildWebApp }: { withWebApp: boolean; buildWebApp?: () => void },
+): Promise<number> {
+  const { config, dataset } = service;
+  if (withWebApp) buildWebApp?.();
+  if (withWebApp && !existsSync(join(WEB_ROOT, 'index.html'))) {
+    throw new Error('The web app has not been built. Run "npm run build", or add --backend-only.');
+  }
+  const backend = await startBackend({ ...service, log: print }, withWebApp ? WEB_ROOT : undefined).catch((error) => {
+    throw new Error(explainFailure(error, config));
+  });
+  const isStopping = stopOnSignals(backend);
+
+  print(`${withWebApp ? 'Wildfire Map' : 'The backend'} is at ${addressesOf(config.HOST, backend.port).join(' and ')}`);
+  if (dataset.kind === 'live' && !config.CONTACT) {
+    printError(
+      'Please set CONTACT to your email or web address. MET Norway asks for one, and may refuse weather without.',
+    );
+  }
+  print('Loading the data. The map fills in as it arrives.');
+  const demoCommand = process.env.npm_package_name === 'wildfire-map' ? 'npm run demo' : 'wildfire-map demo';
+  void backend.poll().then(() => isStopping() || reportFirstPoll(backend, demoCommand));
+  return backend.port;
+}
