@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { ReportField } from './inventory';
 import { ERROR_NAMES, FRAME_PATTERN, MAX_FRAMES, MAX_MESSAGE_LENGTH, MESSAGE_PATTERN } from './scrubError';
 
 /** Everything that is counted as usage. */
@@ -15,9 +16,19 @@ export const USAGE_EVENTS = [
   'placesOpened',
 ] as const;
 
-/** The kinds of call to the backend. */
-export const CALLS = ['detections', 'incident', 'burned', 'weather', 'danger', 'statistics', 'status'] as const;
-export const FAILURE_CAUSES = ['offline', 'timeout', 'refused', 'server', 'malformed'] as const;
+/** The app's calls to the backend, by the names that it gives them. Those for reports are not reported on. */
+export const CALLS = [
+  'detectionCell',
+  'incident',
+  'burnedCell',
+  'burnedDetail',
+  'weather',
+  'dangerMeta',
+  'stats',
+  'baseMapMeta',
+  'status',
+] as const;
+export const FAILURE_CAUSES = ['offline', 'timeout', 'server', 'badReply'] as const;
 export const CRASH_ORIGINS = ['screen', 'global', 'mapPage'] as const;
 export const SYSTEMS = ['ios', 'android', 'web'] as const;
 
@@ -38,12 +49,16 @@ const shared = {
   osVersion: z.int().min(0).max(999).nullable().describe("iOS's major version, or Android's API level."),
 };
 
+type Declared<Shape> = { [Field in keyof Shape]: Field extends ReportField ? Shape[Field] : never };
+
+const report = <Shape extends z.ZodRawShape>(shape: Shape & Declared<Shape>) =>
+  z.strictObject({ ...(shared satisfies Declared<typeof shared>), ...(shape as Shape) });
+
 export const reportSchema = z.discriminatedUnion('kind', [
-  z.strictObject({ ...shared, kind: z.literal('usage'), event: z.enum(USAGE_EVENTS) }),
-  z.strictObject({ ...shared, kind: z.literal('timing'), call: z.enum(CALLS), withinMs: z.literal(TIMING_STEPS_MS) }),
-  z.strictObject({ ...shared, kind: z.literal('failedCall'), call: z.enum(CALLS), cause: z.enum(FAILURE_CAUSES) }),
-  z.strictObject({
-    ...shared,
+  report({ kind: z.literal('usage'), event: z.enum(USAGE_EVENTS) }),
+  report({ kind: z.literal('timing'), call: z.enum(CALLS), withinMs: z.literal(TIMING_STEPS_MS) }),
+  report({ kind: z.literal('failedCall'), call: z.enum(CALLS), cause: z.enum(FAILURE_CAUSES) }),
+  report({
     kind: z.literal('crash'),
     origin: z.enum(CRASH_ORIGINS),
     name: z.enum(ERROR_NAMES),
@@ -68,8 +83,6 @@ export type Report = z.infer<typeof reportSchema>;
 export type Batch = z.infer<typeof batchSchema>;
 export type Receipt = z.infer<typeof receiptSchema>;
 export type UsageEvent = (typeof USAGE_EVENTS)[number];
-export type Call = (typeof CALLS)[number];
-export type FailureCause = (typeof FAILURE_CAUSES)[number];
 export type CrashOrigin = (typeof CRASH_ORIGINS)[number];
 
 type OmitFromEach<Union, Key extends PropertyKey> = Union extends unknown ? Omit<Union, Key> : never;

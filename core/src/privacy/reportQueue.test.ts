@@ -36,7 +36,7 @@ describe('the report queue', () => {
             continue;
           }
           const batch = sealBatch(queue);
-          queue = next === 'delivered' ? settleBatch(batch.queue, batch.reports) : batch.queue;
+          queue = next === 'delivered' ? settleBatch(batch.queue, batch.reports, 'sent') : batch.queue;
           if (next === 'requestLost') continue;
           for (const { sequence, count } of batch.reports) if (!received.has(sequence)) received.set(sequence, count);
         }

@@ -67,11 +67,11 @@ export function sealBatch(queue: ReportQueue): { queue: ReportQueue; reports: Re
 }
 
 /** Takes reports out of the queue once the backend has answered for them. */
-export function settleBatch(queue: ReportQueue, reports: Report[]): ReportQueue {
+export function settleBatch(queue: ReportQueue, reports: Report[], outcome: 'sent' | 'refused'): ReportQueue {
   const sent = new Set(reports.map(({ sequence }) => sequence));
   return {
     ...queue,
     waiting: queue.waiting.filter(({ sequence }) => !sent.has(sequence)),
-    lastSent: [...queue.lastSent, ...reports].slice(-MAX_BATCH_REPORTS),
+    lastSent: outcome === 'sent' ? [...queue.lastSent, ...reports].slice(-MAX_BATCH_REPORTS) : queue.lastSent,
   };
 }
