@@ -1,9 +1,11 @@
 import { buildBoundaries } from './buildBoundaries';
 import { buildCountryTable } from './buildCountryTable';
+import { buildOutlines } from './buildOutlines';
 
 const STEPS: Record<string, () => void | Promise<void>> = {
   boundaries: buildBoundaries,
   countries: buildCountryTable,
+  outlines: buildOutlines,
 };
 
 const asked = process.argv.slice(2);

@@ -4,15 +4,16 @@ import { existsSync, readFileSync } from 'node:fs';
 import type { Feature, FeatureCollection, Geometry } from 'geojson';
 import { cachePath, repositoryPath } from './sources';
 
+export function runMapshaper(input: string, ...commands: string[][]): void {
+  const program = repositoryPath('scripts/basemap/node_modules/.bin/mapshaper');
+  execFileSync(program, ['-quiet', '-i', input, 'encoding=utf8', ...commands.flat()], { stdio: 'inherit' });
+}
+
 /** Runs mapshaper's commands on a file and gives the path of the result, which is kept for the next run. */
 export function reshape(input: string, ...commands: string[][]): string {
-  const args = [input, 'encoding=utf8', ...commands.flat()];
-  const output = cachePath(`shape-${hash('sha1', args.join(' '))}.json`);
-  if (!existsSync(output)) {
-    const program = repositoryPath('scripts/basemap/node_modules/.bin/mapshaper');
-    const format = ['format=geojson', 'geojson-type=FeatureCollection', 'precision=0.00001'];
-    execFileSync(program, ['-quiet', '-i', ...args, '-o', output, ...format], { stdio: 'inherit' });
-  }
+  const output = cachePath(`shape-${hash('sha1', [input, ...commands.flat()].join(' '))}.json`);
+  const save = ['-o', output, 'format=geojson', 'geojson-type=FeatureCollection', 'precision=0.00001'];
+  if (!existsSync(output)) runMapshaper(input, ...commands, save);
   return output;
 }
 
