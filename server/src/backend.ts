@@ -2,6 +2,7 @@ import type { AddressInfo } from 'node:net';
 import type { Status } from '@wildfire-map/core/models/status';
 import { createApp, type App } from './app';
 import type { Context, Feature } from './feature';
+import { detectionsFeature } from './features/detectionsFeature';
 import { diagnosticsFeature } from './features/diagnosticsFeature';
 import { weather } from './features/weather';
 import { webApp } from './features/webApp';
@@ -19,7 +20,8 @@ export interface Backend {
 
 /** Serves what is stored, and the web app if given its folder. No provider is asked until the first `poll()`. */
 export async function startBackend(context: Context, webRoot?: string): Promise<Backend> {
-  const features: Feature[] = [weather(context), diagnosticsFeature(context)];
+  const detections = detectionsFeature(context);
+  const features: Feature[] = [detections, weather(context), diagnosticsFeature(context)];
   if (webRoot) features.push(webApp(webRoot));
 
   const status = (): Status =>

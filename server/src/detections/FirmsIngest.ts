@@ -1,6 +1,7 @@
 import { hash } from 'node:crypto';
 import type { Source } from '@wildfire-map/core/satellites';
 import { DAY_MS, HOUR_MS, MINUTE_MS, toIsoDate, toMinute } from '@wildfire-map/core/time';
+import { transfer } from 'comlink';
 import type { Config } from '../config';
 import { askProvider, ProviderError, type ProviderReply } from '../providers/askProvider';
 import { areaPath, bulkPath, DAYS_BEFORE_TODAY, MAX_AREA_DAYS, type BulkFile } from '../providers/firms/firmsPaths';
@@ -8,7 +9,7 @@ import { readFirmsCsv } from '../providers/firms/readFirmsCsv';
 import type { Delivery, DetectionStore } from '../store/DetectionStore';
 import { DAY_MINUTES, dayOf, firstKeptDay, spanOfDays } from './days';
 import type { DetectionRows } from './detectionRows';
-import { buildSnapshot, type Snapshot } from './snapshot';
+import { buffersOf, buildSnapshot, copySnapshot, type Snapshot } from './snapshot';
 import { addSpan, covers, type SourceRecord } from './sourceRecord';
 
 /** Ten times the largest real file. */
@@ -18,12 +19,12 @@ const TIMEOUT_MS = 5 * MINUTE_MS;
 /** The small file reaches back at least 24 h. This leaves 6 h for rows that arrive late. */
 const SMALL_FILE_WITHIN_MS = 18 * HOUR_MS;
 
-export type IngestConfig = Pick<Config, 'FIRMS_URL' | 'FIRMS_KEY' | 'CONTACT'>;
+export type IngestConfig = Pick<Config, 'FIRMS_URL' | 'CONTACT'>;
 
 export interface Publication {
   records: SourceRecord[];
-  /** Null when no row has changed since the last one. */
-  snapshot: Snapshot | null;
+  /** One for the main thread and one for the queries' thread. Null when no row has changed since the last. */
+  snapshots: [Snapshot, Snapshot] | null;
 }
 
 /** By the newest row and not the last answer, because a frozen feed answers too. */
@@ -39,6 +40,7 @@ function newestOf({ newestObservation }: SourceRecord, { minute }: DetectionRows
 /** Brings FIRMS's files into the store. A call that throws has stored nothing of the reply that failed. */
 export class FirmsIngest {
   private changed = true;
+  private readonly closing = new AbortController();
 
   constructor(
     private readonly store: DetectionStore,
@@ -48,8 +50,7 @@ export class FirmsIngest {
   async pollBulk(source: Source, now: number): Promise<void> {
     const before = this.store.record(source);
     const file = fileFor(before, now);
-    // The large file holds all that the small one does, but not the other way round.
-    const known = file === '7d' && before.lastReply?.file !== file ? null : before.lastReply;
+    const known = before.lastReply?.file === file ? before.lastReply : null;
     const since = known?.lastModified;
     const reply = await this.ask(bulkPath(source, file), since ? { 'if-modified-since': since } : {});
     const span = { first: (dayOf(now) - DAYS_BEFORE_TODAY[file]) * DAY_MINUTES, last: toMinute(now) };
@@ -64,10 +65,12 @@ export class FirmsIngest {
     this.save({ ...record, skipped, newestObservation: newestOf(before, rows, now) }, now, { rows, span });
   }
 
-  /** Asks the keyed API for the kept days that are older than the bulk files and that no reply has covered. */
-  async backfill(source: Source, now: number): Promise<void> {
-    const key = this.config.FIRMS_KEY;
-    if (!key) return;
+  /**
+   * Asks the keyed API for the kept days that are older than the bulk files and that no reply has covered.
+   * False when there were none.
+   */
+  async backfill(source: Source, key: string, now: number): Promise<boolean> {
+    let asked = false;
     const firstBulkDay = dayOf(now) - DAYS_BEFORE_TODAY['7d'];
     for (let day = firstKeptDay(now); day < firstBulkDay; day++) {
       const record = this.store.record(source);
@@ -80,19 +83,34 @@ export class FirmsIngest {
       const span = spanOfDays(day, days);
       const newestObservation = newestOf(record, rows, now);
       this.save({ ...record, newestObservation, covered: addSpan(record.covered, span) }, now, { rows, span });
+      asked = true;
     }
+    return asked;
   }
 
   publish(): Publication {
-    const snapshot = this.changed ? buildSnapshot(this.store.allRows()) : null;
+    const records = this.store.records();
+    if (!this.changed) return { records, snapshots: null };
+    const snapshot = buildSnapshot(this.store.allRows());
+    const snapshots: [Snapshot, Snapshot] = [snapshot, copySnapshot(snapshot)];
     this.changed = false;
-    return { records: this.store.records(), snapshot };
+    return transfer({ records, snapshots }, snapshots.flatMap(buffersOf));
+  }
+
+  close(): void {
+    this.closing.abort();
+    this.store.close();
   }
 
   private async ask(path: string, headers?: Record<string, string>): Promise<ProviderReply> {
-    const { FIRMS_URL, CONTACT } = this.config;
-    const url = FIRMS_URL + path;
-    const reply = await askProvider({ url, contact: CONTACT, maxBytes: MAX_REPLY_BYTES, timeoutMs: TIMEOUT_MS, headers });
+    const reply = await askProvider({
+      url: this.config.FIRMS_URL + path,
+      contact: this.config.CONTACT,
+      maxBytes: MAX_REPLY_BYTES,
+      timeoutMs: TIMEOUT_MS,
+      headers,
+      signal: this.closing.signal,
+    });
     if (reply.status === 206) throw new ProviderError('the reply is only part of the file');
     return reply;
   }

@@ -46,12 +46,25 @@ function tally(rows: DetectionRows, start: number, end: number, { first, last }:
     byRank[rankAt(rows, row)]++;
     member = row;
   }
-  return { start, end, count: byRank[0] + byRank[1] + byRank[2], byRank, latSum, lonSum, member, newest, stableMinutes };
+  return {
+    start,
+    end,
+    count: byRank[0] + byRank[1] + byRank[2],
+    byRank,
+    latSum,
+    lonSum,
+    member,
+    newest,
+    stableMinutes,
+  };
 }
 
 type Tally = ReturnType<typeof tally>;
 
-function summarise(cell: CellId, { count, byRank: [low, nominal, high], latSum, lonSum, newest }: Tally): PackedSummary {
+function summarise(
+  cell: CellId,
+  { count, byRank: [low, nominal, high], latSum, lonSum, newest }: Tally,
+): PackedSummary {
   // The sums are exact, so the mean lies between the members, and with them in their bin.
   const { x, y } = cellAt(latSum / count / DEGREE_UNITS, lonSum / count / DEGREE_UNITS, cell.z + POSITION_DEPTH);
   return { x: x - (cell.x << POSITION_DEPTH), y: y - (cell.y << POSITION_DEPTH), low, nominal, high, newest };
@@ -64,7 +77,7 @@ export function readCell(snapshot: Snapshot, cell: CellId, window: MinuteSpan): 
   const reading: CellReading = { detections: [], summaries: [], stableMinutes: Infinity };
   const bins: Tally[] = [];
   let total = 0;
-  for (let binStart = start; binStart < end; ) {
+  for (let binStart = start; binStart < end;) {
     const nextKey = (Math.floor(keys[binStart] / keysPerBin) + 1) * keysPerBin;
     const bin = tally(rows, binStart, firstRowFrom(keys, nextKey, binStart, end), window);
     reading.stableMinutes = Math.min(reading.stableMinutes, bin.stableMinutes);

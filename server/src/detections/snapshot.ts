@@ -1,8 +1,16 @@
 import { DEGREE_UNITS } from '@wildfire-map/core/cells/packedDetection';
-import { bboxContains, type Bbox } from '@wildfire-map/core/geo';
+import {
+  bboxContains,
+  distanceKm,
+  KM_PER_DEGREE,
+  RADIANS_PER_DEGREE,
+  wrapBbox,
+  type Bbox,
+  type LatLon,
+} from '@wildfire-map/core/geo';
 import { cellsCovering, latToY, lonToX, tileIndex, type CellId } from '@wildfire-map/core/grid';
 import { parseId } from './detectionId';
-import { pickRows, type DetectionRows } from './detectionRows';
+import { pickRows, viewRows, type DetectionRows } from './detectionRows';
 import { addRow, emptyIdTable, findRow, type IdTable } from './idTable';
 
 /** A key names a tile of this zoom, which is finer than any bin. */
@@ -61,6 +69,12 @@ export function buildSnapshot(unsorted: DetectionRows): Snapshot {
   return { rows, keys, ids };
 }
 
+export const copySnapshot = ({ rows, keys, ids }: Snapshot): Snapshot => ({
+  rows: viewRows(rows.buffer.slice(0)),
+  keys: keys.slice(),
+  ids: ids.slice(),
+});
+
 /** What to transfer, so that a snapshot changes thread without being copied. */
 export const buffersOf = ({ rows, keys, ids }: Snapshot): ArrayBuffer[] => [rows.buffer, keys.buffer, ids.buffer];
 
@@ -99,4 +113,20 @@ export function visitRows(snapshot: Snapshot, box: Bbox, span: MinuteSpan, visit
       if (bboxContains(box, lat[row] / DEGREE_UNITS, lon[row] / DEGREE_UNITS)) visitor(row);
     }
   }
+}
+
+export function visitNear(
+  snapshot: Snapshot,
+  { lat, lon }: LatLon,
+  km: number,
+  span: MinuteSpan,
+  visitor: (row: number) => void,
+): void {
+  const tall = km / KM_PER_DEGREE;
+  const wide = tall / Math.cos(Math.min(90, Math.abs(lat) + tall) * RADIANS_PER_DEGREE);
+  const box = wrapBbox([lon - wide, Math.max(-90, lat - tall), lon + wide, Math.min(90, lat + tall)]);
+  const { rows } = snapshot;
+  visitRows(snapshot, box, span, (row) => {
+    if (distanceKm(lat, lon, rows.lat[row] / DEGREE_UNITS, rows.lon[row] / DEGREE_UNITS) <= km) visitor(row);
+  });
 }

@@ -58,7 +58,9 @@ export class DetectionStore {
       .map(({ first, last }) => ({ first: Math.max(first, firstDay * DAY_MINUTES), last }))
       .filter(({ first, last }) => first <= last);
     return this.database.transaction(() => {
-      const dropped = this.database.prepare('DELETE FROM days WHERE source = ? AND day < ?').run(record.source, firstDay);
+      const dropped = this.database
+        .prepare('DELETE FROM days WHERE source = ? AND day < ?')
+        .run(record.source, firstDay);
       this.database
         .prepare('INSERT OR REPLACE INTO sources VALUES (?, ?)')
         .run(record.source, JSON.stringify({ ...record, covered }));

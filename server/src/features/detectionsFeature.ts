@@ -1,0 +1,44 @@
+import { windowMinutes } from '@wildfire-map/core/time';
+import { DetectionIndex } from '../detections/DetectionIndex';
+import { detectionLookup, type DetectionLookup } from '../detections/detectionLookup';
+import { FirmsPolling } from '../detections/FirmsPolling';
+import type { Context, Feature } from '../feature';
+import { detectionRoutes } from '../routes/detectionRoutes';
+
+export interface DetectionsFeature extends Feature {
+  lookup: DetectionLookup;
+  index: DetectionIndex;
+}
+
+export function detectionsFeature(context: Context): DetectionsFeature {
+  const { clock, log } = context;
+  const index = new DetectionIndex(context);
+  const polling = new FirmsPolling(context, index);
+  let stopped = false;
+
+  /** In the background, so that neither the cells nor the first reader of an incident waits for it. */
+  const groupIncidents = (): void => {
+    if (!index.current || stopped) return;
+    index
+      .query((queries) => queries.prepareIncidents(clock()))
+      .catch((error: Error) => stopped || log(`Incidents could not be stored: ${error.message}`));
+  };
+
+  return {
+    index,
+    lookup: detectionLookup(() => index.current, clock),
+    async routes(app) {
+      detectionRoutes(app, index, clock);
+      await polling.publish();
+      groupIncidents();
+    },
+    sources: () => polling.sources(),
+    fetchedAt: () => index.current && index.freshness(windowMinutes(clock(), 24)).fetchedAt,
+    poll: () => polling.poll().then(groupIncidents),
+    nextPollMs: () => polling.nextPollMs(),
+    async stop() {
+      stopped = true;
+      await Promise.all([polling.stop(), index.stop()]);
+    },
+  };
+}
