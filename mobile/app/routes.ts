@@ -1,4 +1,5 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { ChosenPreference } from './settings/preferenceChoices';
 
 export type MapRoutes = { Map: undefined };
 export type StatisticsRoutes = { Statistics: undefined };
@@ -6,7 +7,7 @@ export type PlacesRoutes = { Places: undefined };
 
 export type SettingsRoutes = {
   Settings: undefined;
-  Choice: { preference: 'language' | 'units' | 'mapStyle' };
+  Choice: { preference: ChosenPreference };
   About: undefined;
 };
 

@@ -65,6 +65,12 @@ export function createFormat(language: Language, units: Units) {
     measure,
     distance,
     age,
+    /** Width by height, in one unit. */
+    dimensions: (widthKm: number, heightKm: number): string => {
+      const perUnit = metric ? 1 : KM_PER_MILE;
+      const decimals = Math.max(widthKm, heightKm) < perUnit ? 2 : 1;
+      return `${number(widthKm / perUnit, decimals)} × ${measure(heightKm / perUnit, metric ? 'km' : 'mi', decimals)}`;
+    },
     percent: (value: number, maxDecimals = 0): string =>
       language === 'fr' ? measure(value, '%', maxDecimals) : `${number(value, maxDecimals)}%`,
     speed: (metresPerSecond: number): string =>

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '@/constants/theme';
-import { useFontScale } from '@/hooks/useFontScale';
+import { useLargeText } from '@/hooks/useLargeText';
 import { Text } from './Text';
 
 export interface Field {
@@ -14,7 +14,7 @@ export interface Field {
 
 /** Small labels over values, in two columns, or in one when text is large. */
 export function Fields({ fields }: { fields: Field[] }) {
-  const oneColumn = useFontScale() > 1.3;
+  const oneColumn = useLargeText();
   return (
     <View style={styles.grid}>
       {fields.map(({ label, value, note, wide }) => (

@@ -1,13 +1,20 @@
-import { useState, type ReactNode } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import { Modal, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SIZE, SPACE } from '@/constants/theme';
 import { useBottomInset } from '@/hooks/useBottomInset';
+import { useFontScale } from '@/hooks/useFontScale';
 import { useTheme } from '@/hooks/useTheme';
 import { SheetPanel } from './SheetPanel';
 
+export interface SheetHandle {
+  /** Goes back to the opening height, and reports that height at once. */
+  lower: () => void;
+}
+
 export interface SheetProps {
+  ref?: Ref<SheetHandle>;
   /** Names the sheet for screen readers, and heads it unless `header` is given. */
   title: string;
   header?: ReactNode;
@@ -24,11 +31,15 @@ export interface SheetProps {
   peek?: number;
   /** How much of its parent the sheet covers, from the bottom and, as a side panel, from the left. Zeros once it is gone. */
   onHeightChange?: (bottom: number, left: number) => void;
+  /** When it changes, the body starts again from its top. */
+  contentKey?: string;
   testID?: string;
 }
 
 /** Over the map, this much stays uncovered, so that the selected item is always in sight. */
-const MAP_STRIP = 120;
+const MAP_STRIP = 170;
+/** With less height than this, at normal text size, a pinned header and footer would leave no room for the body. */
+const ROOM_TO_PIN = 380;
 
 /** A bottom sheet, open while mounted. On wide screens it is a side panel, or a centred dialog if modal. */
 export function Sheet(props: SheetProps) {
@@ -37,12 +48,13 @@ export function Sheet(props: SheetProps) {
   const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const tabBar = useBottomInset();
+  const fontScale = useFontScale();
   const [measured, setMeasured] = useState<number>();
 
   const wide = window.width >= SIZE.wide;
   const bottom = modal ? 0 : tabBar;
   const room = (measured ?? window.height - bottom) - insets.top;
-  const fullHeight = room - (modal || wide ? 2 * SPACE.md : Math.min(MAP_STRIP, room / 5));
+  const fullHeight = room - (modal || wide ? 2 * SPACE.md : Math.min(MAP_STRIP, room / 4));
 
   const stage = (
     <View
@@ -57,7 +69,8 @@ export function Sheet(props: SheetProps) {
         {...props}
         wide={wide}
         fullHeight={fullHeight}
-        peekHeight={modal || wide ? fullHeight : Math.min(fullHeight, room * peek)}
+        peekHeight={modal || wide ? fullHeight : Math.min(fullHeight, room * peek * Math.max(1, fontScale))}
+        cramped={fullHeight / fontScale < ROOM_TO_PIN}
         offset={{ bottom, left: insets.left }}
       />
     </View>

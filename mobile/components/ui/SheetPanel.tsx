@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -15,6 +15,8 @@ import { Text } from './Text';
 
 interface SheetPanelProps extends SheetProps {
   wide: boolean;
+  /** The header and footer scroll with the body. */
+  cramped: boolean;
   peekHeight: number;
   fullHeight: number;
   /** Where the panel's stage starts in its parent. */
@@ -39,16 +41,18 @@ export function SheetPanel(props: SheetPanelProps) {
     fullHeight,
     offset,
   } = props;
+  const { ref, cramped, onHeightChange } = props;
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [height, setHeight] = useState(0);
   const drag = useSheetDrag({ peekHeight, fullHeight, height, fitContent: scroll, enabled: !wide, onClose });
+  const scroller = useRef<ScrollView>(null);
   const headerRef = useFocusOnOpen();
   // A modal hears the back button and Escape by itself.
   useBackAction(modal ? undefined : onClose);
 
-  const report = useEffectEvent((bottom: number, left: number) => props.onHeightChange?.(bottom, left));
+  const report = useEffectEvent((bottom: number, left: number) => onHeightChange?.(bottom, left));
   const coveredBottom = wide ? 0 : offset.bottom + height;
   const coveredLeft = wide ? offset.left + SIZE.sidePanel + SPACE.md : 0;
   useEffect(() => {
@@ -57,7 +61,26 @@ export function SheetPanel(props: SheetPanelProps) {
   }, [coveredBottom, coveredLeft]);
   useEffect(() => () => report(0, 0), []);
 
+  useImperativeHandle(ref, () => ({
+    lower() {
+      if (wide) return;
+      scroller.current?.scrollTo({ y: 0, animated: false });
+      drag.setExpanded(false);
+      onHeightChange?.(offset.bottom + Math.min(height, peekHeight), 0);
+    },
+  }));
+
   const resizable = peekHeight < fullHeight && (drag.expanded || height >= peekHeight - 1);
+  const pinned = !(cramped && scroll);
+  const heading = (
+    <View ref={headerRef} accessible tabIndex={-1} style={styles.header}>
+      {header ?? (
+        <Text role="heading" variant="title">
+          {title}
+        </Text>
+      )}
+    </View>
+  );
   return (
     <Animated.View
       role={modal ? undefined : 'dialog'}
@@ -70,13 +93,7 @@ export function SheetPanel(props: SheetPanelProps) {
       <GestureDetector gesture={drag.gesture}>
         <View collapsable={false} testID="sheet-handle" style={styles.top}>
           {onClose && !wide && <View style={styles.grabber} />}
-          <View ref={headerRef} accessible tabIndex={-1} style={styles.header}>
-            {header ?? (
-              <Text role="heading" variant="title">
-                {title}
-              </Text>
-            )}
-          </View>
+          <View style={styles.headerSlot}>{pinned && heading}</View>
           {resizable && !header && (
             <IconButton
               icon={drag.expanded ? 'chevron-down' : 'chevron-up'}
@@ -89,6 +106,8 @@ export function SheetPanel(props: SheetPanelProps) {
       </GestureDetector>
       {scroll ? (
         <ScrollView
+          key={props.contentKey}
+          ref={scroller}
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           scrollEventThrottle={100}
@@ -96,12 +115,14 @@ export function SheetPanel(props: SheetPanelProps) {
           style={styles.scroller}
           contentContainerStyle={styles.body}
         >
+          {!pinned && heading}
           {children}
+          {!pinned && footer}
         </ScrollView>
       ) : (
         <View style={styles.list}>{children}</View>
       )}
-      {footer && <View style={styles.footer}>{footer}</View>}
+      {pinned && footer && <View style={styles.footer}>{footer}</View>}
     </Animated.View>
   );
 }
@@ -133,7 +154,8 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: 2,
     backgroundColor: colors.pressed,
   },
-  header: { flex: 1, minHeight: SIZE.target, justifyContent: 'center', outlineWidth: 0, outlineStyle: 'solid' },
+  headerSlot: { flex: 1 },
+  header: { minHeight: SIZE.target, justifyContent: 'center', outlineWidth: 0, outlineStyle: 'solid' },
   scroller: { flexGrow: 0 },
   body: { gap: SPACE.lg, paddingHorizontal: SPACE.lg, paddingTop: SPACE.xs, paddingBottom: SPACE.lg },
   list: { flex: 1 },

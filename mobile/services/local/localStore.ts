@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { z } from 'zod';
+import { cacheStore } from './cacheStore';
 
 export interface LocalStoreOptions<Value> {
   name: string;
@@ -24,17 +25,8 @@ export interface LocalStore<Value> {
   clear(): Promise<void>;
 }
 
-/** Frees storage, and says whether it freed any. */
-type SpaceMaker = () => Promise<boolean>;
-
 const envelopeSchema = z.object({ version: z.int(), data: z.unknown() });
 const stores = new Map<string, LocalStore<unknown>>();
-let makeSpace: SpaceMaker = async () => false;
-
-/** The cache registers here. After a failed save it is asked to give way, until the save fits or it has nothing left. */
-export function onStorageFull(spaceMaker: SpaceMaker): void {
-  makeSpace = spaceMaker;
-}
 
 /** The stores of every module loaded so far. */
 export const listLocalStores = (): LocalStore<unknown>[] => [...stores.values()];
@@ -50,17 +42,14 @@ function decode<Value>(
   return { status: 'ok', value: schema.parse(data) };
 }
 
-async function write(key: string, text: string): Promise<SaveResult> {
-  do {
-    try {
-      await AsyncStorage.setItem(key, text);
-      return 'saved';
-    } catch {
-      // Platforms word "full" differently, so any failure is taken for it.
-    }
-  } while (await makeSpace().catch(() => false));
-  return 'failed';
-}
+/** Platforms word "full" differently, so after any failure the cache gives way and the write is tried again. */
+const write = (key: string, text: string): Promise<SaveResult> =>
+  AsyncStorage.setItem(key, text)
+    .catch(() => cacheStore.clear().then(() => AsyncStorage.setItem(key, text)))
+    .then(
+      () => 'saved',
+      () => 'failed',
+    );
 
 /** One typed, versioned value in the phone's storage. */
 export function localStore<Value>(options: LocalStoreOptions<Value>): LocalStore<Value> {

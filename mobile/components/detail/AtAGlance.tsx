@@ -1,0 +1,95 @@
+import { useTranslation } from 'react-i18next';
+import { bearingDeg, compassPoint } from '@wildfire-map/core/compass';
+import { distanceKm, type LatLon } from '@wildfire-map/core/geo';
+import { incidentTrend, isDownwind, type IncidentTrend } from '@wildfire-map/core/incidentSummary';
+import type { Incident } from '@wildfire-map/core/models/incident';
+import type { WeatherSnapshot } from '@wildfire-map/core/models/weatherSnapshot';
+import { Card } from '@/components/ui/Card';
+import type { IconName } from '@/components/ui/Icon';
+import { IconLine } from '@/components/ui/IconLine';
+import type { Cached } from '@/hooks/useCachedQuery';
+import { useFormat } from '@/hooks/useFormat';
+import { useIsLive } from '@/hooks/useIsLive';
+import { WindArrow } from './WindArrow';
+
+interface AtAGlanceProps {
+  position: LatLon;
+  userPosition?: LatLon | null;
+  incident: Cached<Incident>;
+  weather: Cached<WeatherSnapshot>;
+  now: number;
+}
+
+const TREND_ICONS: Record<IncidentTrend, IconName> = {
+  new: 'fire-flame-curved',
+  rising: 'arrow-trend-up',
+  steady: 'arrow-right-long',
+  falling: 'arrow-trend-down',
+  unseen: 'eye-slash',
+  unknown: 'circle-question',
+};
+
+function Distance({ position, userPosition }: AtAGlanceProps) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  if (!userPosition) return <IconLine quiet icon="location-crosshairs" title={t('detail.glance.locate')} />;
+  const distance = format.distance(distanceKm(userPosition.lat, userPosition.lon, position.lat, position.lon));
+  const direction = t(`detail.glance.towards.${compassPoint(bearingDeg(userPosition, position))}`);
+  return <IconLine icon="location-crosshairs" title={t('detail.glance.distance', { distance, direction })} />;
+}
+
+function Trend({ incident: { data, state } }: AtAGlanceProps) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  if (state === 'loading') return <IconLine quiet icon="chart-simple" title={t('detail.glance.trendLoading')} />;
+  // A stale reply's "last 24 h" are no longer the last.
+  const trend = data && state === 'fresh' ? incidentTrend(data) : 'unknown';
+  if (!data || trend === 'unknown') {
+    return <IconLine quiet icon={TREND_ICONS.unknown} title={t('detail.trend.unknown')} />;
+  }
+  const counts = { count: data.last24h, last: format.number(data.last24h), previous: format.number(data.previous24h) };
+  return (
+    <IconLine
+      icon={TREND_ICONS[trend]}
+      title={t(`detail.trend.${trend}.title`)}
+      note={t(`detail.trend.${trend}.note`, counts)}
+    />
+  );
+}
+
+function Wind({ position, userPosition, weather: { data, state }, now }: AtAGlanceProps) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const live = useIsLive();
+  if (!data) {
+    return (
+      <IconLine quiet icon="wind" title={t(`detail.glance.${state === 'loading' ? 'windLoading' : 'windUnknown'}`)} />
+    );
+  }
+  const from = t(`detail.weather.from.${compassPoint(data.windFromDeg)}`);
+  const kind = state === 'stale' ? 'oldForecast' : 'forecast';
+  const forecast = t(`detail.glance.${live ? kind : 'sampleForecast'}`, {
+    time: format.recentTime(data.forecastTime, now),
+  });
+  // Only ever said one way: "away from you" would read as safe, and wind turns.
+  const downwind = state === 'fresh' && userPosition && isDownwind(position, userPosition, data.windFromDeg);
+  return (
+    <IconLine
+      icon={<WindArrow fromDeg={data.windFromDeg} />}
+      title={t('detail.glance.wind', { from, speed: format.speed(data.windMs) })}
+      note={downwind ? `${t('detail.glance.downwind')} ${forecast}` : forecast}
+    />
+  );
+}
+
+/** What a resident asks first: how near, is it growing, and which way is the wind. */
+export function AtAGlance(props: AtAGlanceProps) {
+  return (
+    <Card testID="at-a-glance">
+      {props.userPosition && <Distance {...props} />}
+      <Trend {...props} />
+      <Wind {...props} />
+      {!props.userPosition && <Distance {...props} />}
+    </Card>
+  );
+}

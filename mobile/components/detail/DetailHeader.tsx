@@ -1,0 +1,35 @@
+import { StyleSheet, View } from 'react-native';
+import { ColorSquare, type ColorSquareProps } from '@/components/ui/ColorSquare';
+import { Text } from '@/components/ui/Text';
+import { SIZE, SPACE } from '@/constants/theme';
+import { useLargeText } from '@/hooks/useLargeText';
+
+interface DetailHeaderProps {
+  square: ColorSquareProps;
+  title: string;
+  subtitle?: string;
+}
+
+export function DetailHeader({ square, title, subtitle }: DetailHeaderProps) {
+  const largeText = useLargeText();
+  return (
+    <View style={styles.header}>
+      {!largeText && <ColorSquare {...square} size={SIZE.detailSquare} />}
+      <View style={styles.texts}>
+        <Text role="heading" variant="title">
+          {title}
+        </Text>
+        {subtitle !== undefined && (
+          <Text variant="secondary" color="muted">
+            {subtitle}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+  texts: { flex: 1 },
+});

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACE } from '@/constants/theme';
+import { useLargeText } from '@/hooks/useLargeText';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+interface IconLineProps {
+  icon: IconName | ReactElement;
+  title: string;
+  note?: string;
+  /** For a line that only says what is not known. */
+  quiet?: boolean;
+}
+
+/** A statement beside its icon. */
+export function IconLine({ icon, title, note, quiet }: IconLineProps) {
+  const largeText = useLargeText();
+  return (
+    <View accessible style={styles.line}>
+      {!largeText && <View style={styles.icon}>{typeof icon === 'string' ? <Icon name={icon} /> : icon}</View>}
+      <View style={styles.texts}>
+        <Text variant={quiet ? 'secondary' : 'strong'} color={quiet ? 'muted' : 'text'}>
+          {title}
+        </Text>
+        {note !== undefined && (
+          <Text variant="secondary" color="muted">
+            {note}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', gap: SPACE.md },
+  icon: { width: 24, height: 24, alignItems: 'center', justifyContent: 'center' },
+  texts: { flex: 1, justifyContent: 'center' },
+});
