@@ -1,7 +1,7 @@
 import medium from '@fontsource/montserrat/files/montserrat-latin-500-normal.woff2';
-import semiBold from '@fontsource/montserrat/files/montserrat-latin-600-normal.woff2';
+import bold from '@fontsource/montserrat/files/montserrat-latin-700-normal.woff2';
 import mediumExtended from '@fontsource/montserrat/files/montserrat-latin-ext-500-normal.woff2';
-import semiBoldExtended from '@fontsource/montserrat/files/montserrat-latin-ext-600-normal.woff2';
+import boldExtended from '@fontsource/montserrat/files/montserrat-latin-ext-700-normal.woff2';
 import type { StyleSpecification } from 'maplibre-gl';
 
 const LATIN = ['U+0000-00FF', 'U+0131', 'U+0152-0153', 'U+02BB-02BC', 'U+2000-206F'];
@@ -15,11 +15,11 @@ const facesOf = (latin: string, extended: string) => [
 /** Labels in other scripts take the phone's own fonts. */
 export const FONT_FACES: StyleSpecification['font-faces'] = {
   'Montserrat Medium': facesOf(medium, mediumExtended),
-  'Montserrat SemiBold': facesOf(semiBold, semiBoldExtended),
+  'Montserrat Bold': facesOf(bold, boldExtended),
 };
 
 export const BADGE_FONT = 'Badge, sans-serif';
 
 export async function loadBadgeFont(): Promise<void> {
-  document.fonts.add(await new FontFace('Badge', `url(${semiBold})`).load());
+  document.fonts.add(await new FontFace('Badge', `url(${bold})`).load());
 }

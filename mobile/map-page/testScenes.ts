@@ -55,7 +55,7 @@ export const piecesAt = (all: readonly PackedDetection[], z = 0, crowded = Infin
   byTile(all, z).map((detections) => {
     const cell = tileOf(detections[0], z);
     const contents = detections.length > crowded ? summarise(detections, z) : { detections, summaries: [] };
-    return { cell, area: cell, data: encodeCell(contents, { fetchedAt: toIso(TEST_NOW) }) };
+    return { cell, area: cell, data: encodeCell(contents, { fetchedAt: toIso(TEST_NOW), incomplete: false }) };
   });
 
 export const sceneOf = (pieces: Piece<DetectionCell>[], more: Partial<Scene> = {}): Scene => ({

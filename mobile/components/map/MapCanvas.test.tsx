@@ -60,7 +60,9 @@ it.each(['onContentProcessDidTerminate', 'onRenderProcessGone'])('restores the m
   screen.rerender(canvas({ scene: { ...scene, selection } }));
   expect([mockMounts, mockPosted]).toEqual([2, []]);
   say({ type: 'ready' });
-  expect(mockPosted).toMatchObject([{ camera: { lat: 37, lon: -6, zoom: 9 }, change: { slices: { look, selection } } }]);
+  expect(mockPosted).toMatchObject([
+    { camera: { lat: 37, lon: -6, zoom: 9 }, change: { slices: { look, selection } } },
+  ]);
   expect(Object.values(mockPosted[0].change.cells)).toHaveLength(1);
 });
 

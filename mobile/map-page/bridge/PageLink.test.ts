@@ -7,7 +7,10 @@ import { PageLink } from './PageLink';
 import { readPageMessage } from './pageMessage';
 import { SceneDecoder } from './SceneDecoder';
 
-const cells = piecesAt([-120, -60, 0, 60, 120].map((lon) => detectionAt(10, lon)), 4);
+const cells = piecesAt(
+  [-120, -60, 0, 60, 120].map((lon) => detectionAt(10, lon)),
+  4,
+);
 
 function startPage(link) {
   const decoder = new SceneDecoder();
@@ -64,16 +67,25 @@ describe('PageLink', () => {
 describe('readPageMessage', () => {
   it('refuses rubbish without throwing', () => {
     const rubbish = fc.oneof(fc.anything(), fc.string(), fc.json());
-    fc.assert(fc.property(rubbish, (text) => readPageMessage(text) === null), { seed: 13, numRuns: 500 });
+    fc.assert(
+      fc.property(rubbish, (text) => readPageMessage(text) === null),
+      { seed: 13, numRuns: 500 },
+    );
   });
 
   it('lets no damaged detection through that the app could not unpack', () => {
     const whole = detectionAt(1, 2);
     fc.assert(
-      fc.property(fc.constantFrom(...Object.keys(whole)), fc.oneof(fc.jsonValue(), fc.maxSafeInteger(), fc.nat(120)), (field, value) => {
-        const message = readPageMessage(JSON.stringify({ type: 'detectionTap', detection: { ...whole, [field]: value } }));
-        if (message) expect(Object.values(unpackDetection(message.detection))).not.toContain(undefined);
-      }),
+      fc.property(
+        fc.constantFrom(...Object.keys(whole)),
+        fc.oneof(fc.jsonValue(), fc.maxSafeInteger(), fc.nat(120)),
+        (field, value) => {
+          const message = readPageMessage(
+            JSON.stringify({ type: 'detectionTap', detection: { ...whole, [field]: value } }),
+          );
+          if (message) expect(Object.values(unpackDetection(message.detection))).not.toContain(undefined);
+        },
+      ),
       { seed: 14, numRuns: 1000 },
     );
   });

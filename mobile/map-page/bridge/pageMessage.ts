@@ -39,7 +39,11 @@ const pageMessageSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('drawn'), total: count }),
   z.object({
     type: z.literal('error'),
-    error: z.object({ kind: z.enum(['noWebGL', 'crashed', 'script']), message: z.string(), stack: z.string().optional() }),
+    error: z.object({
+      kind: z.enum(['noWebGL', 'crashed', 'script']),
+      message: z.string(),
+      stack: z.string().optional(),
+    }),
   }),
 ]);
 

@@ -1,3 +1,4 @@
+import type { BaseMap } from '@wildfire-map/core/baseMap';
 import type { Piece } from '@wildfire-map/core/cells/piece';
 import type { LatLon } from '@wildfire-map/core/geo';
 import type { DetectionCell } from '@wildfire-map/core/models/detectionCell';
@@ -9,7 +10,7 @@ export interface Look {
   theme: 'light' | 'dark';
   language: 'en' | 'fr';
   /** Null until the backend has described its base map. */
-  basemap: unknown;
+  basemap?: BaseMap | null;
 }
 
 export interface DetectionScene {

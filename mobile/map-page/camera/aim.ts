@@ -1,6 +1,18 @@
 import type { CameraCommand } from '../bridge/appMessage';
 import type { Insets } from '../bridge/scene';
-import { centreOf, clamp, TILE_PX, toScreen, toWorld, toWorldBox, worldPx, type Size, type Viewport, type WorldBox, type XY } from './viewport';
+import {
+  centreOf,
+  clamp,
+  TILE_PX,
+  toScreen,
+  toWorld,
+  toWorldBox,
+  worldPx,
+  type Size,
+  type Viewport,
+  type WorldBox,
+  type XY,
+} from './viewport';
 
 export const MAX_ZOOM = 16;
 const DEFAULT_FIT_ZOOM = 13;
@@ -8,7 +20,8 @@ const DEFAULT_FIT_ZOOM = 13;
 const MARGIN_PX = 36;
 
 /** Far enough out for the whole world to fit. MapLibre goes no lower than -2. */
-export const minZoomFor = ({ width, height }: Size): number => Math.max(-2, Math.log2(Math.min(width, height) / TILE_PX));
+export const minZoomFor = ({ width, height }: Size): number =>
+  Math.max(-2, Math.log2(Math.min(width, height) / TILE_PX));
 
 /** Lets the poles come a little way in, so that the far north and south can be brought out from under the bars. */
 export function keepOnWorld(view: Viewport): Viewport {

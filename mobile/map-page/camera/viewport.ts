@@ -74,4 +74,7 @@ export function boxAround(places: readonly XY[]): WorldBox {
   return box;
 }
 
-export const centreOf = ({ left, top, right, bottom }: WorldBox): XY => ({ x: (left + right) / 2, y: (top + bottom) / 2 });
+export const centreOf = ({ left, top, right, bottom }: WorldBox): XY => ({
+  x: (left + right) / 2,
+  y: (top + bottom) / 2,
+});

@@ -46,10 +46,12 @@ export class MarkPoints {
     const entries = pieces.map((piece) => {
       const key = `${cellKey(piece.area)} ${withoutLowConfidence}`;
       const known = before.get(key);
-      const entry = known?.data === piece.data ? known : { data: piece.data, points: pointsOf(piece, withoutLowConfidence) };
+      const entry =
+        known?.data === piece.data ? known : { data: piece.data, points: pointsOf(piece, withoutLowConfidence) };
       return [key, entry] as const;
     });
-    if (entries.length === before.size && entries.every(([key, entry]) => before.get(key) === entry)) return this.points;
+    if (entries.length === before.size && entries.every(([key, entry]) => before.get(key) === entry))
+      return this.points;
 
     this.decoded = new Map(entries.sort(([a], [b]) => (a < b ? -1 : 1)));
     this.points = [...this.decoded.values()].flatMap(({ points }) => points);

@@ -17,7 +17,10 @@ const fires = fc
       lat: between(-80, 80),
       lon: fc.oneof(fc.constant(180), fc.integer({ min: -180, max: 180 }), between(-10, 10)),
       spread: fc.constantFrom(0, 0.001, 0.05, 1, 8),
-      rows: fc.array(fc.tuple(fc.integer({ min: -99, max: 99 }), fc.integer({ min: -99, max: 99 }), fc.nat(2)), { maxLength: 60, size: 'max' }),
+      rows: fc.array(fc.tuple(fc.integer({ min: -99, max: 99 }), fc.integer({ min: -99, max: 99 }), fc.nat(2)), {
+        maxLength: 60,
+        size: 'max',
+      }),
     }),
     { maxLength: 8 },
   )
@@ -34,15 +37,21 @@ const SEEDED = { seed: 60, numRuns: 60 };
 describe('clusterPoints', () => {
   it('counts every detection once at every zoom, summarised or not, with or without low confidence', () => {
     fc.assert(
-      fc.property(fires, fc.nat(10), fc.constantFrom(5, Infinity), fc.boolean(), (detections, z, crowded, withoutLow) => {
-        const points = pointsOf(piecesAt(detections, z, crowded), withoutLow);
-        for (const level of LEVELS) {
-          const marks = clusterPoints(points, level);
-          expect(sum(marks, 'count')).toBe(detections.filter((row) => !withoutLow || row.confidence > 0).length);
-          expect(sum(marks, 'high')).toBe(detections.filter((row) => row.confidence === 2).length);
-          expect(marks.every((mark) => mark.count === sum(mark.points, 'count'))).toBe(true);
-        }
-      }),
+      fc.property(
+        fires,
+        fc.nat(10),
+        fc.constantFrom(5, Infinity),
+        fc.boolean(),
+        (detections, z, crowded, withoutLow) => {
+          const points = pointsOf(piecesAt(detections, z, crowded), withoutLow);
+          for (const level of LEVELS) {
+            const marks = clusterPoints(points, level);
+            expect(sum(marks, 'count')).toBe(detections.filter((row) => !withoutLow || row.confidence > 0).length);
+            expect(sum(marks, 'high')).toBe(detections.filter((row) => row.confidence === 2).length);
+            expect(marks.every((mark) => mark.count === sum(mark.points, 'count'))).toBe(true);
+          }
+        },
+      ),
       SEEDED,
     );
   });
@@ -51,7 +60,9 @@ describe('clusterPoints', () => {
     fc.assert(
       fc.property(fires, fc.constantFrom(...LEVELS.slice(0, -1)), (detections, level) => {
         const marks = clusterPoints(pointsOf(piecesAt(detections, 2, 20)), level);
-        const gaps = marks.flatMap((a, index) => marks.slice(0, index).map((b) => Math.hypot(eastOf(a.x, b.x), a.y - b.y)));
+        const gaps = marks.flatMap((a, index) =>
+          marks.slice(0, index).map((b) => Math.hypot(eastOf(a.x, b.x), a.y - b.y)),
+        );
         expect(gaps.filter((gap) => gap * worldPx(level) < 59.999)).toEqual([]);
       }),
       SEEDED,
@@ -89,7 +100,10 @@ describe('clusterPoints', () => {
   });
 
   it('puts a cluster astride the antimeridian on it, not half a world away', () => {
-    const [mark, ...others] = clusterPoints(pointsOf(piecesAt([detectionAt(-17, 179.9), detectionAt(-17, -179.9)], 3)), 5);
+    const [mark, ...others] = clusterPoints(
+      pointsOf(piecesAt([detectionAt(-17, 179.9), detectionAt(-17, -179.9)], 3)),
+      5,
+    );
     expect(others).toEqual([]);
     expect(Math.abs(toLatLon(mark).lon)).toBeCloseTo(180);
   });

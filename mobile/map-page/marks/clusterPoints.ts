@@ -17,7 +17,13 @@ export const dotOf = ({ points }: Mark): PackedDetection | null => (points.lengt
 export const levelFor = (zoom: number): number =>
   zoom < 0 ? Math.floor(zoom * 2) / 2 : Math.min(UNCLUSTERED_FROM_ZOOM, Math.floor(zoom));
 
-const markOf = (point: MarkPoint): Mark => ({ x: point.x, y: point.y, count: point.count, high: point.high, points: [point] });
+const markOf = (point: MarkPoint): Mark => ({
+  x: point.x,
+  y: point.y,
+  count: point.count,
+  high: point.high,
+  points: [point],
+});
 
 function absorb(mark: Mark, other: Omit<Mark, 'points'>, points: readonly MarkPoint[]): void {
   mark.count += other.count;
@@ -89,7 +95,7 @@ export function clusterPoints(points: readonly MarkPoint[], level: number): Mark
   const radius = CLUSTER_RADIUS_PX / worldPx(level);
   let marks = pool(points, radius / 4);
   // Gathering moves marks to their mean positions, which can bring two within reach again.
-  for (let before = Infinity; marks.length < before; ) {
+  for (let before = Infinity; marks.length < before;) {
     before = marks.length;
     marks = gather(marks, radius);
   }

@@ -50,7 +50,11 @@ export function badgeLook(count: number): BadgeLook {
 }
 
 /** Colours that depend on what they lie over. Imagery counts as dark. */
-export function groundLook({ style, theme }: Pick<Look, 'style' | 'theme'>): { ink: string; casing: string; user: string } {
+export function groundLook({ style, theme }: Pick<Look, 'style' | 'theme'>): {
+  ink: string;
+  casing: string;
+  user: string;
+} {
   return style === 'standard' && theme === 'light'
     ? { ink: SELECTION_COLORS.light, casing: '#FFFFFF', user: '#1A6FE8' }
     : { ink: SELECTION_COLORS.dark, casing: '#11181C', user: '#3D8BFF' };

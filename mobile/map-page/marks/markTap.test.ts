@@ -21,7 +21,10 @@ describe('markTap', () => {
     const offsets = fc.array(fc.tuple(fc.nat(99), fc.nat(99)), { minLength: 2, maxLength: 40 });
     fc.assert(
       fc.property(offsets, fc.constantFrom(1e-6, 1e-4, 1e-3), fc.nat(5), (rows, step, zoom) => {
-        const { placed, tap } = show(piecesAt(rows.map(([north, east]) => detectionAt(north * step, 10 + east * step))), zoom);
+        const { placed, tap } = show(
+          piecesAt(rows.map(([north, east]) => detectionAt(north * step, 10 + east * step))),
+          zoom,
+        );
         const { kind, mark, zoom: target } = tap(placed[0]);
         expect(kind).toBe('zoom');
         expect(target).toBeGreaterThan(zoom);

@@ -1,4 +1,10 @@
-import type { GeoJSONSource, GeoJSONSourceSpecification, LayerSpecification, Map as MapLibre, SourceSpecification } from 'maplibre-gl';
+import type {
+  GeoJSONSource,
+  GeoJSONSourceSpecification,
+  LayerSpecification,
+  Map as MapLibre,
+  SourceSpecification,
+} from 'maplibre-gl';
 import type { Scene } from '../bridge/scene';
 
 export interface OverlayStyle {
@@ -26,4 +32,7 @@ export interface Overlay {
   featureAt?(map: MapLibre, point: { x: number; y: number }): string | null;
 }
 
-export const EMPTY_SOURCE: GeoJSONSourceSpecification = { type: 'geojson', data: { type: 'FeatureCollection', features: [] } };
+export const EMPTY_SOURCE: GeoJSONSourceSpecification = {
+  type: 'geojson',
+  data: { type: 'FeatureCollection', features: [] },
+};

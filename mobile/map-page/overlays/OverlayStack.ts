@@ -38,7 +38,8 @@ export class OverlayStack {
       this.drawn.set(overlay, { inputs, style, data });
       changes.restyled ||= JSON.stringify(style) !== JSON.stringify(before?.style);
       for (const [id, source] of Object.entries(style?.sources ?? {})) {
-        if (source.type === 'geojson' && data[id] !== before?.data[id]) changes.data.push([id, data[id] ?? source.data]);
+        if (source.type === 'geojson' && data[id] !== before?.data[id])
+          changes.data.push([id, data[id] ?? source.data]);
       }
     }
     return changes;

@@ -17,7 +17,9 @@ export const incidentOverlay: Overlay = {
     const line = { type: 'line', source: 'incident', layout: { 'line-join': 'round' } } as const;
     return {
       sources: { incident: EMPTY_SOURCE },
-      layers: [{ id: 'incident-fill', type: 'fill', source: 'incident', paint: { 'fill-color': ink, 'fill-opacity': 0.07 } }],
+      layers: [
+        { id: 'incident-fill', type: 'fill', source: 'incident', paint: { 'fill-color': ink, 'fill-opacity': 0.07 } },
+      ],
       topLayers: [
         { ...line, id: 'incident-casing', paint: { 'line-color': casing, 'line-width': 4.5, 'line-opacity': 0.8 } },
         { ...line, id: 'incident-edge', paint: { 'line-color': ink, 'line-width': 2, 'line-dasharray': [2.5, 1.5] } },

@@ -1,4 +1,6 @@
+import { footprintOverlay, selectedFootprintOverlay } from './footprintOverlay';
+import { incidentOverlay } from './incidentOverlay';
 import type { Overlay } from './Overlay';
 
 /** From the lowest to the highest. */
-export const OVERLAYS: Overlay[] = [];
+export const OVERLAYS: Overlay[] = [incidentOverlay, footprintOverlay, selectedFootprintOverlay];
