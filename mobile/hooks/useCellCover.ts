@@ -6,7 +6,7 @@ import { cellKey, cellsCovering, cellZoomFor } from '@wildfire-map/core/grid';
 import type { Freshness } from '@wildfire-map/core/models/freshness';
 import { useEffect, useEffectEvent, useReducer, useState } from 'react';
 import type { ApiFailure } from '@/services/ApiFailure';
-import { cachedQuery } from '@/services/cachedQuery';
+import { cachedQuery, isExpired } from '@/services/cachedQuery';
 import { cellMemory, type CellLayer } from '@/services/cellMemory';
 import { useDatasetStore } from '@/services/datasetStore';
 import { loadState, type LoadState } from '@/services/loadState';
@@ -28,6 +28,8 @@ export interface CellCover<Data> {
   detail: 'full' | 'coarse' | 'gaps';
   /** Some cell that the view needs has neither come nor failed yet. */
   isLoading: boolean;
+  /** Some cell that the view needs is past its TTL. */
+  isExpired: boolean;
   /** The oldest among the pieces. */
   fetchedAt: string | null;
   incomplete: boolean;
@@ -80,6 +82,7 @@ export function useCellCover<Data extends Freshness>(layer: CellLayer<Data>, vie
     isRefreshing: queries.some(({ isFetching }) => isFetching),
     detail: targets !== inView && !cover.missing.length ? 'coarse' : detailOf(cover),
     isLoading: !view || queries.some(({ data }) => !data),
+    isExpired: queries.some(({ data }, index) => data?.data && isExpired(data, layer.call(cover.wanted[index]).ttlMs)),
     fetchedAt: pieces.map(({ data }) => data.fetchedAt).sort()[0] ?? null,
     incomplete: pieces.some(({ data }) => data.incomplete),
   };

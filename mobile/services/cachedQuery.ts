@@ -36,11 +36,15 @@ let trustedSince = Date.now();
 
 const queryKeyOf = ({ name, path }: ApiCall<unknown>, epoch: number) => ['backend', epoch, name, path] as const;
 
-/** The backend has confirmed it since the app last woke, and its TTL still runs. */
-export function isCurrent({ storedAt, failure }: Holding<unknown>, ttlMs: number): boolean {
+/** A reply from the future has expired too: the phone's clock was put back. */
+export function isExpired({ storedAt }: Holding<unknown>, ttlMs: number): boolean {
   const age = Date.now() - storedAt;
-  return !failure && storedAt >= trustedSince && age >= 0 && age < ttlMs;
+  return age < 0 || age >= ttlMs;
 }
+
+/** The backend has confirmed it since the app last woke, and its TTL still runs. */
+export const isCurrent = (holding: Holding<unknown>, ttlMs: number): boolean =>
+  !holding.failure && holding.storedAt >= trustedSince && !isExpired(holding, ttlMs);
 
 /** Asks again for all that is on screen, and for the rest when it is next needed. */
 export function revalidateAll(): Promise<void> {

@@ -1,9 +1,10 @@
 import { cellKey, type CellId } from '@wildfire-map/core/grid';
+import { baseMapMetaSchema } from '@wildfire-map/core/models/baseMapMeta';
 import { detectionCellSchema } from '@wildfire-map/core/models/detectionCell';
 import { incidentSchema } from '@wildfire-map/core/models/incident';
 import { statusSchema } from '@wildfire-map/core/models/status';
 import { roundForWeather, weatherSnapshotSchema } from '@wildfire-map/core/models/weatherSnapshot';
-import { TTL_MS, type WindowHours } from '@wildfire-map/core/time';
+import { DAY_MS, TTL_MS, type WindowHours } from '@wildfire-map/core/time';
 import { cachedCall } from './cachedQuery';
 
 export const detectionCellCall = (hours: WindowHours, cell: CellId) =>
@@ -24,6 +25,9 @@ export const statusCall = () =>
     isPartial: ({ sources }) =>
       sources.some(({ state, layer }) => state === 'pending' || (state === 'failing' && layer === 'detections')),
   });
+
+export const baseMapCall = () =>
+  cachedCall({ name: 'baseMap', path: '/basemap/meta', schema: baseMapMetaSchema, ttlMs: DAY_MS });
 
 export const incidentCall = (detectionId: string) =>
   cachedCall({

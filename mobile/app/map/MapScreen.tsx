@@ -1,5 +1,35 @@
-import { Screen } from '@/components/ui/Screen';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { DetectionMap } from '@/components/mapTab/DetectionMap';
+import { MapControls } from '@/components/mapTab/MapControls';
+import { MapHeader } from '@/components/mapTab/MapHeader';
+import { MapSheets } from '@/components/mapTab/MapSheets';
+import { ViewList } from '@/components/mapTab/ViewList';
+import { useDataHealth } from '@/hooks/useDataHealth';
+import { useDetections } from '@/hooks/useDetections';
+import { useKeptCamera } from '@/hooks/useKeptCamera';
+import { useMapStore } from '@/hooks/useMapStore';
+import { usePreferences } from '@/hooks/usePreferences';
 
 export function MapScreen() {
-  return <Screen>{null}</Screen>;
+  const camera = useKeptCamera();
+  const view = useMapStore((state) => state.view);
+  const listOpen = useMapStore((state) => state.listOpen);
+  const hours = usePreferences((preferences) => preferences.windowHours);
+  const detections = useDetections(view, hours);
+  const health = useDataHealth(detections);
+  const [bannerBottom, setBannerBottom] = useState(0);
+
+  // In the order that a keyboard or a screen reader meets them: the controls come before a list of any length.
+  return (
+    <View style={styles.screen}>
+      <MapHeader detections={detections} health={health} onBannerBottom={setBannerBottom} />
+      <MapControls />
+      {camera !== undefined && <DetectionMap initialCamera={camera} detections={detections} top={bannerBottom} />}
+      {listOpen && view && <ViewList view={view} detections={detections} health={health} top={bannerBottom} />}
+      <MapSheets />
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({ screen: { flex: 1 } });

@@ -1,0 +1,31 @@
+import type { Area } from '@wildfire-map/core/cells/groupIntoAreas';
+import { UNCLUSTERED_FROM_ZOOM } from '@wildfire-map/core/grid';
+import { MINUTE_MS } from '@wildfire-map/core/time';
+import { useTranslation } from 'react-i18next';
+import { ListRow } from '@/components/ui/ListRow';
+import { useFormat } from '@/hooks/useFormat';
+import { moveCamera } from '@/hooks/useMapStore';
+import { usePlaceName } from '@/hooks/usePlaceName';
+import { badgeLook } from '@/map-page/marks/markLook';
+
+/** A part of a summarised view. A tap zooms in on it. */
+export function AreaRow({ area, now }: { area: Area; now: number }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { country, position } = usePlaceName(area, 1);
+  const { fill, text: onFill } = badgeLook(area.count);
+  const title = country ? t('map.list.area', { country }) : position;
+  const subtitle = `${position} · ${t('map.list.newest', { age: format.age(area.newest * MINUTE_MS, now) })}`;
+  const number = format.number(area.count);
+  return (
+    <ListRow
+      testID="area-row"
+      title={title}
+      subtitle={subtitle}
+      square={{ fill, onFill, text: number }}
+      aria-label={`${title}, ${subtitle}, ${t('map.list.count', { count: area.count, number })}`}
+      accessibilityHint={t('map.list.zoomIn')}
+      onPress={() => moveCamera({ kind: 'fit', box: area.box, maxZoom: UNCLUSTERED_FROM_ZOOM - 1 })}
+    />
+  );
+}

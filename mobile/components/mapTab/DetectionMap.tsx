@@ -1,0 +1,72 @@
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet, View } from 'react-native';
+import { MapCanvas, type MapCanvasHandle } from '@/components/map/MapCanvas';
+import type { Detections } from '@/hooks/useDetections';
+import { useMapScene } from '@/hooks/useMapScene';
+import { clearHighlight, closeSheet, openSheet, useMapStore } from '@/hooks/useMapStore';
+import type { Camera } from '@/map-page/bridge/appMessage';
+import type { MapError } from '@/map-page/bridge/pageMessage';
+
+interface DetectionMapProps {
+  initialCamera: Camera | null;
+  detections: Detections;
+  /** How much of the top the banner covers. */
+  top: number;
+}
+
+const UNDER_LIST = Platform.OS === 'web' ? { inert: true } : { 'aria-hidden': true };
+
+function dismiss(): void {
+  if (useMapStore.getState().sheet) closeSheet();
+  else clearHighlight();
+}
+
+function handleError(error: MapError): void {
+  if (error.kind !== 'script') useMapStore.setState({ mapError: error });
+}
+
+/** Joins the map page to the store. It stays alive under the list, whose rows move its camera. */
+export function DetectionMap({ initialCamera, detections, top }: DetectionMapProps) {
+  const { t } = useTranslation();
+  const canvas = useRef<MapCanvasHandle>(null);
+  const scene = useMapScene(detections, top);
+  const listOpen = useMapStore((state) => state.listOpen);
+  const request = useMapStore((state) => state.cameraRequest);
+  const covered = useMapStore((state) => state.covered);
+  const hasError = useMapStore((state) => state.mapError !== null);
+  const settledView = useMapStore(({ view }) => (view?.settled ? view : null));
+  // Once its incident has been fitted, the camera is left alone.
+  const selected = useMapStore(({ sheet, highlight }) =>
+    sheet?.kind === 'detection' && sheet.detection !== highlight?.detection ? sheet.detection : null,
+  );
+
+  useEffect(() => {
+    if (!request) return;
+    if (request.kind === 'ease') canvas.current?.easeTo(request.to);
+    else if (request.kind === 'fit') canvas.current?.fitBox(request.box, request.maxZoom);
+    else canvas.current?.keepInSight(request.point);
+    useMapStore.setState({ cameraRequest: null });
+  }, [request]);
+
+  useEffect(() => {
+    if (selected && !listOpen) canvas.current?.keepInSight(selected);
+  }, [selected, covered, listOpen]);
+
+  if (hasError) return null;
+  return (
+    <View {...(listOpen && UNDER_LIST)} style={StyleSheet.absoluteFill}>
+      <MapCanvas
+        ref={canvas}
+        scene={scene}
+        initialCamera={settledView ?? initialCamera}
+        label={t('map.label')}
+        onCamera={(view) => useMapStore.setState({ view })}
+        onDetectionTap={(detection) => openSheet({ kind: 'detection', detection })}
+        onListTap={(members, box) => openSheet({ kind: 'cluster', detections: members, box })}
+        onEmptyTap={dismiss}
+        onError={handleError}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,39 @@
+import { distanceKm } from '@wildfire-map/core/geo';
+import type { MapDetection } from '@wildfire-map/core/models/detection';
+import { useTranslation } from 'react-i18next';
+import { ListRow } from '@/components/ui/ListRow';
+import { Text } from '@/components/ui/Text';
+import { CONFIDENCE_COLORS } from '@/constants/palette';
+import { useFormat } from '@/hooks/useFormat';
+import { useMapStore } from '@/hooks/useMapStore';
+import { usePlaceName } from '@/hooks/usePlaceName';
+
+interface DetectionRowProps {
+  detection: MapDetection;
+  now: number;
+  onPress: () => void;
+}
+
+export function DetectionRow({ detection, now, onPress }: DetectionRowProps) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { country, position } = usePlaceName(detection);
+  const user = useMapStore((state) => state.positions.at(0));
+  const { acquiredAt, confidenceLevel, satellite, lat, lon } = detection;
+  const where = user
+    ? t('map.list.fromYou', { distance: format.distance(distanceKm(user.lat, user.lon, lat, lon)) })
+    : position;
+  return (
+    <ListRow
+      testID="detection-row"
+      title={format.age(acquiredAt, now)}
+      subtitle={`${t(`confidence.${confidenceLevel}`)} · ${satellite}`}
+      square={{ ...CONFIDENCE_COLORS[confidenceLevel], icon: 'fire' }}
+      onPress={onPress}
+    >
+      <Text variant="secondary" color="muted">
+        {country ? `${country} · ${where}` : where}
+      </Text>
+    </ListRow>
+  );
+}

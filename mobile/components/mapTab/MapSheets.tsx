@@ -1,0 +1,40 @@
+import { StyleSheet, View } from 'react-native';
+import { DetectionSheet } from '@/components/detail/DetectionSheet';
+import { closeSheet, openSheet, reportCovered, showIncident, useMapStore, type MapSheet } from '@/hooks/useMapStore';
+import { ClusterSheet } from './ClusterSheet';
+import { LocationHelp } from './LocationHelp';
+import { MapMenu } from './MapMenu';
+import { SourcesSheet } from './SourcesSheet';
+import { STACKING } from './stacking';
+
+function OpenSheet({ sheet }: { sheet: MapSheet }) {
+  const userPosition = useMapStore((state) => state.positions.at(0));
+  switch (sheet.kind) {
+    case 'detection':
+      return (
+        <DetectionSheet
+          key={sheet.detection.id}
+          detection={sheet.detection}
+          userPosition={userPosition}
+          onClose={() => (sheet.from ? openSheet(sheet.from) : closeSheet())}
+          onShowIncident={(incident) => showIncident(incident, sheet.detection)}
+          onHeightChange={reportCovered}
+        />
+      );
+    case 'cluster':
+      return <ClusterSheet key={sheet.box.join()} cluster={sheet} />;
+    case 'menu':
+      return <MapMenu />;
+    case 'sources':
+      return <SourcesSheet />;
+    case 'locationHelp':
+      return <LocationHelp blocked={sheet.blocked} />;
+  }
+}
+
+export function MapSheets() {
+  const sheet = useMapStore((state) => state.sheet);
+  return <View style={[StyleSheet.absoluteFill, styles.sheets]}>{sheet && <OpenSheet sheet={sheet} />}</View>;
+}
+
+const styles = StyleSheet.create({ sheets: { zIndex: STACKING.sheets, pointerEvents: 'box-none' } });

@@ -1,0 +1,29 @@
+import { detectionsInView, listsAllOf, type DetectionsInView } from '@wildfire-map/core/cells/detectionsInView';
+import { WORLD } from '@wildfire-map/core/geo';
+import { cellZoomFor, MAX_LOADED_DETECTIONS } from '@wildfire-map/core/grid';
+import type { DetectionCell } from '@wildfire-map/core/models/detectionCell';
+import type { WindowHours } from '@wildfire-map/core/time';
+import { useMemo } from 'react';
+import { detectionCellCall } from '@/services/calls';
+import { useCellCover, type CellCover, type CellView } from './useCellCover';
+
+export interface Detections extends CellCover<DetectionCell> {
+  hours: WindowHours;
+  inView: DetectionsInView;
+  /** This far out, the counts and the list take in the whole world, even what a narrow screen leaves out. */
+  wholeWorld: boolean;
+}
+
+const weigh = ({ detections, summaries }: DetectionCell) => detections.lat.length + summaries.x.length;
+
+/** The detections of a view and a window. */
+export function useDetections(view: CellView | null, hours: WindowHours): Detections {
+  const cover = useCellCover(
+    { call: (cell) => detectionCellCall(hours, cell), weigh, capacity: MAX_LOADED_DETECTIONS, isDetailed: listsAllOf },
+    view,
+  );
+  const wholeWorld = !view || cellZoomFor(view.zoom) === 0;
+  const box = wholeWorld ? WORLD : view.bbox;
+  const inView = useMemo(() => detectionsInView(cover.pieces, box, hours), [cover.pieces, box, hours]);
+  return { ...cover, hours, inView, wholeWorld };
+}

@@ -1,0 +1,5 @@
+import { SIZE, SPACE } from '@/constants/theme';
+import { useBottomInset } from './useBottomInset';
+
+/** The space after the last row of a list on the Map tab, so that it can scroll clear of the floating buttons. */
+export const useListEnd = (): number => useBottomInset() + 3 * SIZE.floatingButton + SPACE.xxl;

@@ -1,0 +1,49 @@
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SIZE, SPACE } from '@/constants/theme';
+import type { Scene } from '@/map-page/bridge/scene';
+import { apiAddress } from '@/services/apiAddress';
+import { useBaseMap } from './useBaseMap';
+import { useBottomInset } from './useBottomInset';
+import type { Detections } from './useDetections';
+import { useLanguage } from './useLanguage';
+import { useMapStore } from './useMapStore';
+import { useNow } from './useNow';
+import { usePreferences } from './usePreferences';
+import { useTheme } from './useTheme';
+
+/** The window chip and the credits, above the tab bar. */
+const BOTTOM_CONTROLS = SIZE.target + SPACE.xxl;
+
+/** All that the map page is to draw. `top` is what the banner covers. */
+export function useMapScene({ pieces, inView, hours, failure }: Detections, top: number): Scene {
+  const { scheme } = useTheme();
+  const safe = useSafeAreaInsets();
+  const tabBar = useBottomInset();
+  const now = useNow();
+  const language = useLanguage();
+  const baseMap = useBaseMap();
+  const reducedMotion = useReducedMotion();
+  const style = usePreferences((preferences) => preferences.mapStyle);
+  const sheet = useMapStore((state) => state.sheet);
+  const covered = useMapStore((state) => state.covered);
+  const highlight = useMapStore((state) => state.highlight);
+  const user = useMapStore((state) => state.positions.at(0));
+  const selected = sheet?.kind === 'detection' ? sheet.detection : highlight?.detection;
+
+  return {
+    look: { backendUrl: apiAddress(), style, theme: scheme, language, basemap: baseMap },
+    detections: { pieces, withoutLowConfidence: inView.trimmed, now, windowHours: hours },
+    selection: selected ? { id: selected.id, lat: selected.lat, lon: selected.lon } : null,
+    incident: highlight?.outline ?? null,
+    user: user ?? null,
+    insets: {
+      top,
+      right: safe.right,
+      bottom: Math.max(covered.bottom, tabBar + BOTTOM_CONTROLS),
+      left: Math.max(covered.left, safe.left),
+    },
+    reducedMotion,
+    online: failure?.kind !== 'offline' && failure?.kind !== 'timeout',
+  };
+}

@@ -1,0 +1,67 @@
+import type { Bbox, LatLon } from '@wildfire-map/core/geo';
+import type { MapDetection } from '@wildfire-map/core/models/detection';
+import type { Incident } from '@wildfire-map/core/models/incident';
+import { create } from 'zustand';
+import type { CameraCommand } from '@/map-page/bridge/appMessage';
+import type { MapError, MapView } from '@/map-page/bridge/pageMessage';
+import type { Ring } from '@/map-page/bridge/scene';
+
+/** What lies over the map. Each kind has its case in MapSheets. */
+export type MapSheet =
+  | { kind: 'detection'; detection: MapDetection; /** Closing goes back to it. */ from?: MapSheet }
+  | { kind: 'cluster'; detections: MapDetection[]; box: Bbox }
+  | { kind: 'menu' }
+  | { kind: 'sources' }
+  | { kind: 'locationHelp'; blocked: boolean };
+
+interface MapState {
+  /** Null until the last view has been read. */
+  view: MapView | null;
+  sheet: MapSheet | null;
+  /** How much of the map the sheet hides. */
+  covered: { bottom: number; left: number };
+  listOpen: boolean;
+  /** Waits here until the map takes it. */
+  cameraRequest: CameraCommand | null;
+  /** An incident shown on the map, with the detection that led to it. */
+  highlight: { outline: Ring; detection: MapDetection } | null;
+  /** Each fix of this run, newest first. They stay in memory. */
+  positions: LatLon[];
+  /** Why there is no map. */
+  mapError: MapError | null;
+}
+
+const UNCOVERED = { bottom: 0, left: 0 };
+
+export const useMapStore = create<MapState>(() => ({
+  view: null,
+  sheet: null,
+  covered: UNCOVERED,
+  listOpen: false,
+  cameraRequest: null,
+  highlight: null,
+  positions: [],
+  mapError: null,
+}));
+
+const set = useMapStore.setState;
+
+export const openSheet = (sheet: MapSheet): void => set({ sheet });
+
+export const closeSheet = (): void => set({ sheet: null, covered: UNCOVERED });
+
+export const reportCovered = (bottom: number, left: number): void => set({ covered: { bottom, left } });
+
+export const moveCamera = (cameraRequest: CameraCommand): void => set({ cameraRequest });
+
+/** Clears whatever hides the map, then moves it. Another tab calls this, then navigates to the Map tab. */
+export const showOnMap = (cameraRequest: CameraCommand): void =>
+  set({ sheet: null, covered: UNCOVERED, listOpen: false, highlight: null, cameraRequest });
+
+export const showIncident = ({ bbox, outline }: Incident, detection: MapDetection): void =>
+  set({ listOpen: false, highlight: { outline, detection }, cameraRequest: { kind: 'fit', box: bbox } });
+
+export const clearHighlight = (): void => set({ highlight: null });
+
+export const setListOpen = (listOpen: boolean): void =>
+  set({ listOpen, sheet: null, covered: UNCOVERED, highlight: null });
