@@ -1,0 +1,193 @@
+import { detectionAt, piecesAt, sceneOf } from '../mobile/map-page/testScenes';
+import { expect, test as base } from './support/fixtures';
+import { MapPageHost } from './support/MapPageHost';
+
+const FIRE = { lat: 37.5, lon: -6.5 };
+const CENTRE = { x: 195, y: 422 };
+
+/** A square of detections about 500 m apart. */
+const fireOf = (count, { lat, lon } = FIRE) =>
+  Array.from({ length: count }, (_, index) => {
+    const side = Math.ceil(Math.sqrt(count));
+    return detectionAt(lat + Math.floor(index / side) * 0.005, lon + (index % side) * 0.006, { confidence: index % 3 });
+  });
+const total = ({ marks }) => marks.reduce((sum, { count }) => sum + count, 0);
+
+const test = base.extend({
+  backend: async ({ startBackend }, use) => use(await startBackend({ poll: false })),
+  async openMap({ page, backend }, use) {
+    let host;
+    await use(async (pieces, camera, { platform, ...more } = {}) => {
+      const scene = sceneOf(pieces, more);
+      host = new MapPageHost(page, { ...scene, look: { ...scene.look, backendUrl: backend.url } }, camera, platform);
+      await host.load();
+      await host.settled();
+      return host;
+    });
+    expect(host?.sent('error') ?? []).toEqual([]);
+  },
+});
+
+for (const platform of ['android', 'ios']) {
+  test(`with messages as ${platform} delivers them, taps lead from the world to one detection`, async ({ openMap, touch }) => {
+    const fire = fireOf(40);
+    const map = await openMap(piecesAt(fire), null, { platform });
+    const world = await map.settled();
+    expect(world.marks).toMatchObject([{ kind: 'badge', label: '40', high: 13 }]);
+    expect(map.sent('drawn')).toEqual([{ type: 'drawn', total: 40 }]);
+    expect(map.sent('camera')[0].view.bbox).toMatchObject({ 0: -180, 2: 180 });
+
+    await touch.tap(world.marks[0]);
+    await expect.poll(() => map.sent('camera').at(-1).view).toMatchObject({ zoom: 11, settled: true });
+    const split = await map.settled();
+    expect([split.marks.length > 1, total(split)]).toEqual([true, 40]);
+
+    await touch.tap(split.marks[0]);
+    await expect.poll(() => map.sent('listTap')[0]?.detections.length).toBe(split.marks[0].count);
+
+    map.link.move({ kind: 'ease', to: { ...FIRE, zoom: 13 } });
+    const [dot] = (await map.settled()).marks;
+    await touch.tap({ x: dot.x + 4, y: dot.y + 15 });
+    await expect.poll(() => map.sent('detectionTap')[0]?.detection).toEqual(fire.find(({ id }) => id === dot.id));
+    await touch.tap({ x: 40, y: 760 });
+    await expect.poll(() => map.sent('emptyTap')).toHaveLength(1);
+  });
+}
+
+test('a tap on a summary point follows it in as finer cells arrive, until it comes apart', async ({ openMap, touch }) => {
+  const fire = fireOf(1600);
+  const map = await openMap(piecesAt(fire, 0, 500), { ...FIRE, zoom: 1 });
+  await touch.tap((await map.settled()).marks[0]);
+  await expect
+    .poll(async () => {
+      const { camera } = await map.settled();
+      const pieces = piecesAt(fire, Math.max(0, Math.floor(camera.zoom) - 1), 500);
+      map.show({ detections: { ...map.scene.detections, pieces } });
+      return (await map.read()).marks.length;
+    })
+    .toBeGreaterThan(1);
+  expect(total(await map.settled())).toBe(1600);
+});
+
+test('every frame counts each detection once while the zoom and the cells change', async ({ openMap, page }) => {
+  const fire = fireOf(1234);
+  const map = await openMap(piecesAt(fire, 0, 500), { ...FIRE, zoom: 2 });
+  await page.evaluate(() => {
+    window.totals = new Set();
+    (function watch() {
+      window.totals.add(window.mapProbe.read().marks.reduce((sum, { count }) => sum + count, 0));
+      requestAnimationFrame(watch);
+    })();
+  });
+  for (const zoom of [5, 9, 3]) {
+    map.link.move({ kind: 'ease', to: { ...FIRE, zoom } });
+    map.show({ detections: { ...map.scene.detections, pieces: piecesAt(fire, zoom - 1, 500) } });
+    await map.settled();
+  }
+  expect(await page.evaluate(() => [...window.totals])).toEqual([1234]);
+
+  expect((await map.read()).marks[0].label).toBe('1,234');
+  map.show({ look: { ...map.scene.look, language: 'fr' } });
+  expect((await map.read()).marks[0].label).toMatch(/^1\s234$/);
+});
+
+test('a held touch and a right click are long presses; a drag and a pinch are not', async ({ openMap, touch, page }) => {
+  const map = await openMap(piecesAt([detectionAt(FIRE.lat, FIRE.lon)]), { ...FIRE, zoom: 8 });
+  await page.evaluate(() => addEventListener('contextmenu', (event) => event.stopPropagation(), true));
+  await touch.longPress(CENTRE, 600);
+  await expect.poll(() => map.sent('longPress')).toHaveLength(1);
+  expect(map.sent('longPress')[0].point).toEqual({ lat: expect.closeTo(37.5, 2), lon: expect.closeTo(-6.5, 2) });
+
+  await touch.drag(CENTRE, { x: 90, y: 60 });
+  await touch.pinch(CENTRE, 80, 240);
+  expect((await map.settled()).camera.zoom).toBeGreaterThan(9);
+  expect([map.sent('longPress').length, map.sent('detectionTap').length]).toEqual([1, 0]);
+
+  await map.load();
+  await map.settled();
+  await page.mouse.click(100, 100, { button: 'right' });
+  await expect.poll(() => map.sent('longPress')).toHaveLength(2);
+});
+
+test('both sides of the antimeridian show after two trips round the world', async ({ openMap, touch }) => {
+  const fiji = [detectionAt(-17, 178), detectionAt(-17, -178)];
+  const map = await openMap(piecesAt(fiji, 3), { lat: -17, lon: 180, zoom: -2 });
+  for (let drag = 0; drag < 3; drag++) await touch.drag({ x: 340, y: 500 }, { x: -260, y: 0 });
+  expect(total(await map.settled())).toBe(2);
+
+  map.link.move({ kind: 'fit', box: [170, -25, -170, -10] });
+  expect((await map.settled()).marks.map(({ id }) => id).sort()).toEqual(fiji.map(({ id }) => id));
+  await expect.poll(() => map.sent('camera').at(-1).view.settled).toBe(true);
+  const [west, , east] = map.sent('camera').at(-1).view.bbox;
+  expect([west > 160 && west < 170, east > -170 && east < -160]).toEqual([true, true]);
+});
+
+test('marks and overlays outlive style changes, a lost GL context and a killed page', async ({ openMap, page }) => {
+  const fire = fireOf(4);
+  const selection = { id: fire[0].id, ...FIRE };
+  const incident = [[-6.51, 37.49], [-6.48, 37.49], [-6.48, 37.52]];
+  const map = await openMap(piecesAt(fire, 10), { ...FIRE, zoom: 5 }, { selection, incident });
+  map.link.move({ kind: 'ease', to: { ...FIRE, zoom: 13 } });
+
+  const drawn = async () => {
+    const { marks, camera, selection } = await map.settled();
+    const layers = await Promise.all(['footprint-fill', 'selected-footprint', 'incident-fill'].map((id) => map.features(id)));
+    return { dots: marks.length, zoom: camera.zoom, selection, layers: layers.map(({ length }) => length > 0) };
+  };
+  const whole = { dots: 4, zoom: 13, selection: selection.id, layers: [true, true, true] };
+  await expect.poll(drawn).toEqual(whole);
+
+  for (const change of [{ theme: 'dark' }, { style: 'hybrid' }, { style: 'satellite' }, { style: 'standard' }]) {
+    map.show({ look: { ...map.scene.look, ...change } });
+    await expect.poll(drawn).toEqual(whole);
+  }
+
+  await page.evaluate(async () => {
+    const canvas = document.querySelector('#map canvas');
+    const context = canvas.getContext('webgl2').getExtension('WEBGL_lose_context');
+    canvas.addEventListener('webglcontextlost', () => setTimeout(() => context.restoreContext()));
+    context.loseContext();
+    await new Promise((resolve) => canvas.addEventListener('webglcontextrestored', resolve));
+  });
+  await expect.poll(drawn).toEqual(whole);
+
+  await map.load();
+  await expect.poll(drawn).toEqual(whole);
+});
+
+test('starts offline on its bundled outlines, and asks for the tiles again once online', async ({ openMap, backend, page }) => {
+  await backend.halt();
+  const map = await openMap(piecesAt(fireOf(9)), { ...FIRE, zoom: 5 }, { online: false });
+  expect(total(await map.settled())).toBe(9);
+  expect(await map.features('outline-land')).not.toEqual([]);
+
+  await backend.restart();
+  const tile = page.context().waitForEvent('response', (response) => response.url().includes('/basemap/') && response.ok());
+  map.show({ online: true });
+  await tile;
+});
+
+test('reaches no server but its backend, and runs no script but its own', async ({ openMap, startBackend, backend, page }) => {
+  const other = await startBackend({ poll: false });
+  const map = await openMap([], null);
+  const reaches = (url) => page.evaluate((status) => fetch(status).then(() => true, () => false), `${url}/status`);
+  expect([await reaches(backend.url), await reaches(other.url)]).toEqual([true, false]);
+
+  const id = `</script>"'<img src=x onerror="window.ran=1">\u2028`;
+  map.show({ selection: { id, ...FIRE } });
+  expect((await map.settled()).selection).toBe(id);
+  await page.evaluate(() => document.body.append(Object.assign(document.createElement('script'), { text: 'window.ran=1' })));
+  expect(await page.evaluate('window.ran')).toBeUndefined();
+});
+
+test('says so when there is no WebGL', async ({ page }) => {
+  await page.addInitScript(() => {
+    const { getContext } = HTMLCanvasElement.prototype;
+    HTMLCanvasElement.prototype.getContext = function (kind, options) {
+      return kind.startsWith('webgl') ? null : getContext.call(this, kind, options);
+    };
+  });
+  const map = new MapPageHost(page, sceneOf([]), null);
+  await map.load();
+  await expect.poll(() => map.sent('error').map(({ error }) => error.kind)).toEqual(['noWebGL']);
+});
