@@ -1,10 +1,10 @@
 import { expect, type Page } from '@playwright/test';
-import { MAP_PAGE } from '../../mobile/generated/mapPage';
 import type { Camera } from '../../mobile/map-page/bridge/appMessage';
 import { pageHtml } from '../../mobile/map-page/bridge/pageHtml';
 import { PageLink } from '../../mobile/map-page/bridge/PageLink';
 import type { PageMessage } from '../../mobile/map-page/bridge/pageMessage';
 import type { Scene } from '../../mobile/map-page/bridge/scene';
+import { buildPage } from '../../mobile/map-page/buildPage';
 import type { MapReading } from '../../mobile/map-page/probe';
 
 /** The scripts that react-native-webview runs in the page for `postMessage`. */
@@ -12,6 +12,11 @@ export const DELIVERY = {
   android: (text: string) => `document.dispatchEvent(new MessageEvent('message', ${JSON.stringify({ data: text })}))`,
   ios: (text: string) => `window.dispatchEvent(new MessageEvent('message', ${JSON.stringify({ data: text })}))`,
 };
+
+let built: Promise<string> | undefined;
+
+/** The HTML that the app puts in its WebView. */
+export const appHtml = async (backendUrl: string): Promise<string> => pageHtml(await (built ??= buildPage()), backendUrl);
 
 /** Plays the WebView: it loads the app's own HTML with no origin, and talks to it through the app's own link. */
 export class MapPageHost {
@@ -35,7 +40,7 @@ export class MapPageHost {
     link.disconnect();
     await page.goto('about:blank');
     await page.evaluate('window.ReactNativeWebView = { postMessage: window.toApp }; null');
-    await page.setContent(pageHtml(MAP_PAGE, this.scene.look.backendUrl));
+    await page.setContent(await appHtml(this.scene.look.backendUrl));
   }
 
   show(change: Partial<Scene>): void {

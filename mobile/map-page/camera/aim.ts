@@ -19,9 +19,9 @@ const DEFAULT_FIT_ZOOM = 13;
 /** Room for a badge or the selection ring at the edge of the clear area. */
 const MARGIN_PX = 36;
 
-/** Far enough out for the whole world to fit. MapLibre goes no lower than -2. */
+/** Far enough out for the whole world to fit, whatever the rounding. MapLibre goes no lower than -2. */
 export const minZoomFor = ({ width, height }: Size): number =>
-  Math.max(-2, Math.log2(Math.min(width, height) / TILE_PX));
+  Math.max(-2, Math.log2(Math.min(width, height) / TILE_PX) - 1e-6);
 
 /** Lets the poles come a little way in, so that the far north and south can be brought out from under the bars. */
 export function keepOnWorld(view: Viewport): Viewport {

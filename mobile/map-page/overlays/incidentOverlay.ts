@@ -1,11 +1,23 @@
+import { KM_PER_DEGREE, RADIANS_PER_DEGREE } from '@wildfire-map/core/geo';
 import type { Ring } from '../bridge/scene';
 import { groundLook } from '../marks/markLook';
 import { EMPTY_SOURCE, type Overlay } from './Overlay';
 
-/** Closed, and with longitudes that run on across the antimeridian instead of jumping round the world. */
-export function continuousRing(ring: Ring): number[][] {
-  const [[start]] = ring;
-  return [...ring, ring[0]].map(([lon, lat]) => [lon - 360 * Math.round((lon - start) / 360), lat]);
+/** The hull runs through the centres of pixels. The outline stands clear of them, which gives a lone one an area too. */
+const CLEARANCE_KM = 0.4;
+const DIRECTIONS = 360;
+
+/** A closed ring round a convex hull: in each direction, its furthest corner and a little more. */
+export function outlineAround(hull: Ring): number[][] {
+  const squeeze = Math.cos(hull[0][1] * RADIANS_PER_DEGREE);
+  const clearance = CLEARANCE_KM / KM_PER_DEGREE;
+  return Array.from({ length: DIRECTIONS + 1 }, (_, step) => {
+    const angle = (2 * Math.PI * (step % DIRECTIONS)) / DIRECTIONS;
+    const [east, north] = [Math.cos(angle), Math.sin(angle)];
+    const reach = ([lon, lat]: Ring[number]): number => lon * squeeze * east + lat * north;
+    const [lon, lat] = hull.reduce((furthest, corner) => (reach(corner) > reach(furthest) ? corner : furthest));
+    return [lon + (east * clearance) / squeeze, lat + north * clearance];
+  });
 }
 
 /** Dashed, because an incident is an estimate. */
@@ -28,7 +40,7 @@ export const incidentOverlay: Overlay = {
   },
   data: ({ incident }) => ({
     incident: incident?.length
-      ? { type: 'Polygon', coordinates: [continuousRing(incident)] }
+      ? { type: 'Polygon', coordinates: [outlineAround(incident)] }
       : { type: 'FeatureCollection', features: [] },
   }),
 };
