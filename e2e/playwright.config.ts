@@ -1,6 +1,9 @@
+import { register } from 'node:module';
 import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { chromiumLaunchOptions } from '@wildfire-map/testing/chromium';
+
+register('./support/jsonImports.js', import.meta.url);
 
 export default defineConfig({
   globalSetup: './support/buildFirst.ts',
