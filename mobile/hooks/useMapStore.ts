@@ -5,6 +5,7 @@ import { create } from 'zustand';
 import type { CameraCommand } from '@/map-page/bridge/appMessage';
 import type { MapError, MapView } from '@/map-page/bridge/pageMessage';
 import type { Ring } from '@/map-page/bridge/scene';
+import { onErased } from '@/services/local/onErased';
 
 /** What lies over the map. Each kind has its case in MapSheets. */
 export type MapSheet =
@@ -45,6 +46,8 @@ export const useMapStore = create<MapState>(() => ({
 }));
 
 const set = useMapStore.setState;
+
+onErased(() => set(useMapStore.getInitialState()));
 
 export const openSheet = (sheet: MapSheet): void => set({ sheet });
 

@@ -7,6 +7,7 @@ import { useMapScene } from '@/hooks/useMapScene';
 import { clearHighlight, closeSheet, openSheet, useMapStore } from '@/hooks/useMapStore';
 import type { Camera } from '@/map-page/bridge/appMessage';
 import type { MapError } from '@/map-page/bridge/pageMessage';
+import { reportCrash } from '@/services/diagnostics/record';
 
 interface DetectionMapProps {
   initialCamera: Camera | null;
@@ -23,6 +24,7 @@ function dismiss(): void {
 }
 
 function handleError(error: MapError): void {
+  void reportCrash('mapPage', error);
   if (error.kind !== 'script') useMapStore.setState({ mapError: error });
 }
 
