@@ -2,6 +2,7 @@ import type { AddressInfo } from 'node:net';
 import type { Status } from '@wildfire-map/core/models/status';
 import { createApp, type App } from './app';
 import type { Context, Feature } from './feature';
+import { burnedFeature } from './features/burnedFeature';
 import { detectionsFeature } from './features/detectionsFeature';
 import { diagnosticsFeature } from './features/diagnosticsFeature';
 import { weather } from './features/weather';
@@ -21,7 +22,12 @@ export interface Backend {
 /** Serves what is stored, and the web app if given its folder. No provider is asked until the first `poll()`. */
 export async function startBackend(context: Context, webRoot?: string): Promise<Backend> {
   const detections = detectionsFeature(context);
-  const features: Feature[] = [detections, weather(context), diagnosticsFeature(context)];
+  const features: Feature[] = [
+    detections,
+    burnedFeature(context, detections.lookup),
+    weather(context),
+    diagnosticsFeature(context),
+  ];
   if (webRoot) features.push(webApp(webRoot));
 
   const status = (): Status =>

@@ -3,6 +3,8 @@ import type { FeedRow } from '../feeds/feedRow';
 import { listReplayFiles, readRecording } from '../feeds/recordings';
 import { rowFeed } from '../feeds/rowFeed';
 import { FireGenerator, type GeneratorOptions } from '../generator/FireGenerator';
+import type { ProviderOutline } from '../outlines/providerOutline';
+import { BurnedStandIn } from './BurnedStandIn';
 import { FirmsStandIn } from './FirmsStandIn';
 import type { StandInData } from './standInRoute';
 import { StandInServer } from './StandInServer';
@@ -11,6 +13,7 @@ import { WeatherStandIn } from './WeatherStandIn';
 /** Where the stand-ins' data comes from. With none of these, every feed is empty. */
 export interface StandInOptions {
   rows?: FeedRow[];
+  outlines?: ProviderOutline[];
   /** Recorded files, or folders of them. */
   replay?: string[];
   generate?: GeneratorOptions;
@@ -19,7 +22,7 @@ export interface StandInOptions {
 export type StandIns = Awaited<ReturnType<typeof startStandIns>>;
 
 /** Every provider, on one loopback port. */
-export async function startStandIns(clock: Clock, { rows = [], replay = [], generate }: StandInOptions = {}) {
+export async function startStandIns(clock: Clock, { rows = [], outlines, replay = [], generate }: StandInOptions = {}) {
   const data: StandInData = {
     generator: generate ? new FireGenerator(generate) : null,
     replayFiles: listReplayFiles(replay),
@@ -27,6 +30,7 @@ export async function startStandIns(clock: Clock, { rows = [], replay = [], gene
   const recording = readRecording(data.replayFiles);
   const providers = {
     firms: new FirmsStandIn(data.generator ?? rowFeed(rows.concat(recording.rows))),
+    burned: new BurnedStandIn(data, outlines),
     weather: new WeatherStandIn(),
   };
   const routes = Object.values(providers).flatMap((provider) => provider.routes);
