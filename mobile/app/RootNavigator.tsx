@@ -1,7 +1,13 @@
 import { NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useTranslation } from 'react-i18next';
+import { FirstLaunchDisclaimer } from '@/components/disclaimer/FirstLaunchDisclaimer';
 import { COLORS, FONTS, type Scheme } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
+import { countScreen } from '@/services/diagnostics/countScreen';
+import { DataItemScreen } from './privacy/DataItemScreen';
+import { ReportsScreen } from './privacy/ReportsScreen';
+import { YourDataScreen } from './privacy/YourDataScreen';
 import type { RootRoutes } from './routes';
 import { stackOptions } from './stackOptions';
 import { Tabs } from './Tabs';
@@ -22,11 +28,28 @@ function navigationTheme(scheme: Scheme): Theme {
 
 const THEMES = { light: navigationTheme('light'), dark: navigationTheme('dark') };
 
-export function RootNavigator() {
+function Home() {
   return (
-    <NavigationContainer theme={THEMES[useTheme().scheme]} documentTitle={{ enabled: false }}>
+    <>
+      <Tabs />
+      <FirstLaunchDisclaimer />
+    </>
+  );
+}
+
+export function RootNavigator() {
+  const { t } = useTranslation();
+  return (
+    <NavigationContainer
+      theme={THEMES[useTheme().scheme]}
+      documentTitle={{ enabled: false }}
+      onStateChange={countScreen}
+    >
       <Stack.Navigator screenOptions={stackOptions}>
-        <Stack.Screen name="Tabs" component={Tabs} options={{ headerShown: false }} />
+        <Stack.Screen name="Tabs" component={Home} options={{ headerShown: false }} />
+        <Stack.Screen name="YourData" component={YourDataScreen} options={{ title: t('privacy.title') }} />
+        <Stack.Screen name="DataItem" component={DataItemScreen} options={{ title: t('privacy.title') }} />
+        <Stack.Screen name="Reports" component={ReportsScreen} options={{ title: t('privacy.reports.title') }} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -1,4 +1,5 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { ItemName } from '@wildfire-map/core/privacy/inventory';
 import type { ChosenPreference } from './settings/preferenceChoices';
 
 export type MapRoutes = { Map: undefined };
@@ -19,7 +20,12 @@ export type TabRoutes = {
 };
 
 /** Screens beside `Tabs` cover the tab bar, and can be opened from any tab. */
-export type RootRoutes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined };
+export type RootRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  YourData: undefined;
+  DataItem: { name: ItemName };
+  Reports: undefined;
+};
 
 declare global {
   namespace ReactNavigation {

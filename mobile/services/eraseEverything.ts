@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
+import { useMapStore } from '@/hooks/useMapStore';
 import { loadPreferences } from '@/hooks/usePreferences';
 import { clearCachedData } from './cachedQuery';
 import { optOut } from './diagnostics/consent';
@@ -23,8 +24,9 @@ export async function eraseEverything(): Promise<void> {
     await Promise.all(stores.map((store) => store.clear()));
     // Also the keys of screens that this run never loaded.
     await AsyncStorage.multiRemove((await AsyncStorage.getAllKeys()).filter((key) => key !== reporterStore.key));
-    removeSharedFile();
+    await removeSharedFile();
   } finally {
+    useMapStore.setState(useMapStore.getInitialState());
     for (const forget of forgetters) forget();
     await loadPreferences();
     useIsErasing.setState(false);

@@ -1,12 +1,12 @@
 let address: string | undefined;
 
-export function removeSharedFile(): void {
+export async function removeSharedFile(): Promise<void> {
   if (address) URL.revokeObjectURL(address);
 }
 
 /** Downloads it. */
 export async function shareJson(name: string, text: string): Promise<void> {
-  removeSharedFile();
+  await removeSharedFile();
   address = URL.createObjectURL(new Blob([text], { type: 'application/json' }));
   Object.assign(document.createElement('a'), { href: address, download: name }).click();
 }

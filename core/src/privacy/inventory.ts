@@ -88,11 +88,10 @@ const ITEMS = {
     routes: [
       DETECTION_CELLS,
       'GET /cells/burned/:z/:x/:y',
-      'GET /basemap/:z/:x/:y.pbf',
-      'GET /imagery/:z/:x/:y',
+      'GET /basemap/:kind/:id/:z/:x/:y',
       'GET /danger/:day/:z/:x/:y.png',
     ],
-    fields: ['z', 'x', 'y', 'window', 'day', 'date'],
+    fields: ['z', 'x', 'y', 'window', 'kind', 'id', 'day', 'date'],
   },
   areaAroundPlace: {
     ...IN_REQUEST,

@@ -25,7 +25,7 @@ export const CALLS = [
   'weather',
   'dangerMeta',
   'stats',
-  'baseMapMeta',
+  'baseMap',
   'status',
 ] as const;
 export const FAILURE_CAUSES = ['offline', 'timeout', 'server', 'badReply'] as const;

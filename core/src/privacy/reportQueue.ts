@@ -60,8 +60,11 @@ export function dropExpired(queue: ReportQueue, now: number): ReportQueue {
 }
 
 /** The next reports to send, and the queue in which they can no longer change. */
-export function sealBatch(queue: ReportQueue): { queue: ReportQueue; reports: Report[] } {
-  const reports = queue.waiting.slice(0, MAX_BATCH_REPORTS);
+export function sealBatch(
+  queue: ReportQueue,
+  upToSequence = queue.lastSequence,
+): { queue: ReportQueue; reports: Report[] } {
+  const reports = queue.waiting.filter(({ sequence }) => sequence <= upToSequence).slice(0, MAX_BATCH_REPORTS);
   const sealedSequence = Math.max(queue.sealedSequence, ...reports.map(({ sequence }) => sequence));
   return { queue: { ...queue, sealedSequence }, reports };
 }

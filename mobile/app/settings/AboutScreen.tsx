@@ -7,9 +7,11 @@ import { SettingsGroups, type SettingsGroup } from '@/components/ui/SettingsGrou
 import { Text } from '@/components/ui/Text';
 import { DATA_SOURCES } from '@/constants/dataSources';
 import { SPACE } from '@/constants/theme';
+import { useYourDataRow } from '@/hooks/useYourDataRow';
 
 export function AboutScreen() {
   const { t } = useTranslation();
+  const yourData = useYourDataRow();
   const groups = DATA_SOURCES.map(({ group, sources }): SettingsGroup => ({
     title: t(`about.${group}`),
     rows: sources.map(({ id, url }) => ({
@@ -28,7 +30,7 @@ export function AboutScreen() {
           <DisclaimerPoints />
         </View>
       </Group>
-      <SettingsGroups groups={groups} />
+      <SettingsGroups groups={[{ rows: [yourData] }, ...groups]} />
     </Screen>
   );
 }

@@ -5,6 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { Screen } from '@/components/ui/Screen';
 import { SettingsGroups, type SettingsGroup, type SettingsRow } from '@/components/ui/SettingsGroups';
+import { useDiagnosticsGroup } from '@/hooks/useDiagnosticsGroup';
+import { useYourDataRow } from '@/hooks/useYourDataRow';
 import { useFormat } from '@/hooks/useFormat';
 import { useLocationPermission } from '@/hooks/useLocationPermission';
 import { usePreferences } from '@/hooks/usePreferences';
@@ -16,6 +18,7 @@ export function SettingsScreen({ navigation }: NativeStackScreenProps<SettingsRo
   const format = useFormat();
   const preferences = usePreferences();
   const permission = useLocationPermission();
+  const diagnostics = useDiagnosticsGroup([useYourDataRow()]);
   const choices = preferenceChoices(t);
   const version = Constants.expoConfig?.version;
   const builtAt: string | undefined = Constants.expoConfig?.extra?.builtAt;
@@ -40,6 +43,7 @@ export function SettingsScreen({ navigation }: NativeStackScreenProps<SettingsRo
   const groups: SettingsGroup[] = [
     { title: t('settings.display'), rows: [choiceRow('language'), choiceRow('units'), choiceRow('mapStyle')] },
     { title: t('settings.permissions'), rows: locationRows, footer: t('settings.locationUse') },
+    { title: t('privacy.heading'), ...diagnostics },
     {
       title: t('settings.app'),
       rows: [

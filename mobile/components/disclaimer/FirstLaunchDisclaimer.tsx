@@ -1,3 +1,4 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
@@ -9,7 +10,10 @@ import { DisclaimerPoints } from './DisclaimerPoints';
 export function FirstLaunchDisclaimer() {
   const { t } = useTranslation();
   const accepted = usePreferences((preferences) => preferences.disclaimerAccepted);
-  if (accepted) return null;
+  const navigation = useNavigation();
+  // It steps aside while "Your data" is read, and is back afterwards.
+  const isFocused = useIsFocused();
+  if (accepted || !isFocused) return null;
   const accept = () => void setPreferences({ disclaimerAccepted: true });
   return (
     <Sheet
@@ -18,6 +22,13 @@ export function FirstLaunchDisclaimer() {
       footer={<Button label={t('disclaimer.accept')} onPress={accept} style={styles.accept} />}
     >
       <DisclaimerPoints />
+      <Button
+        role="link"
+        variant="plain"
+        icon="shield-halved"
+        label={t('privacy.title')}
+        onPress={() => navigation.navigate('YourData')}
+      />
     </Sheet>
   );
 }

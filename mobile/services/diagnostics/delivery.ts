@@ -28,10 +28,12 @@ async function sendErasures(): Promise<void> {
 }
 
 async function sendReports(signal: AbortSignal): Promise<void> {
+  // What is counted from here on waits for the next delivery, or a busy map would keep this one going.
+  const { lastSequence } = useReporter.getState();
   while (!signal.aborted) {
     const { id, ...stored } = useReporter.getState();
     if (!id) return;
-    const { queue, reports } = sealBatch(dropExpired(stored, Date.now()));
+    const { queue, reports } = sealBatch(dropExpired(stored, Date.now()), lastSequence);
     useReporter.setState(queue);
     // Saved first, or a relaunch could change a report that the backend has already counted.
     if (!(await saveReporter())) throw new Error('The queue could not be saved');

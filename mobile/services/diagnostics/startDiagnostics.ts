@@ -1,6 +1,8 @@
 import NetInfo from '@react-native-community/netinfo';
 import type { Preferences } from '@wildfire-map/core/models/preferences';
+import type { UsageEvent } from '@wildfire-map/core/privacy/report';
 import { AppState } from 'react-native';
+import { useMapStore } from '@/hooks/useMapStore';
 import { setPreferences, usePreferences } from '@/hooks/usePreferences';
 import { onCallEnded } from '../callBackend';
 import { catchUncaught } from './catchUncaught';
@@ -12,6 +14,11 @@ import { loadReporter, saveReporter, useReporter } from './reporterStore';
 /** The map loads first. */
 const LAUNCH_DELAY_MS = 10_000;
 
+const SHEET_EVENTS: Record<string, UsageEvent | undefined> = {
+  detection: 'detectionOpened',
+  burned: 'burnedAreaOpened',
+};
+
 /** Runs at launch, after the preferences are loaded. Where the two records disagree, the answer is no. */
 export async function loadDiagnostics(): Promise<void> {
   const isReadable = await loadReporter();
@@ -20,7 +27,6 @@ export async function loadDiagnostics(): Promise<void> {
 }
 
 function countChanges(now: Preferences, before: Preferences): void {
-  // "Erase everything" resets them all at once, but it has opted out by then.
   if (now.burnedOn && !before.burnedOn) countUsage('burnedLayerOn');
   if (now.dangerOn && !before.dangerOn) countUsage('dangerLayerOn');
   if (now.windowHours !== before.windowHours) countUsage('windowChanged');
@@ -50,6 +56,11 @@ export function startDiagnostics(): () => void {
     stopDelivery,
     catchUncaught((error) => reportCrash('global', error)),
     usePreferences.subscribe(countChanges),
+    useMapStore.subscribe(({ sheet, listOpen }, before) => {
+      const event = sheet && sheet !== before.sheet && SHEET_EVENTS[sheet.kind];
+      if (event) countUsage(event);
+      if (listOpen && !before.listOpen) countUsage('listOpened');
+    }),
     useReporter.subscribe(({ id }, before) => {
       if (id === before.id) return;
       optedInAt = Date.now();

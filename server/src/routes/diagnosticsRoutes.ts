@@ -9,14 +9,14 @@ import {
 import { toIso, type Clock } from '@wildfire-map/core/time';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { App } from '../app';
-import type { Answer } from '../diagnostics/DiagnosticsDesk';
-import type { DiagnosticsThread } from '../diagnostics/DiagnosticsThread';
+import type { Answer, DiagnosticsDesk } from '../diagnostics/DiagnosticsDesk';
 import { HttpError } from '../http/HttpError';
+import type { RemoteThread } from '../RemoteThread';
 
 /** For each of the two calls, so that a flood of reports never turns away an erasure. */
 const MAX_WAITING_CALLS = 100;
 
-export async function diagnosticsRoutes(app: App, thread: DiagnosticsThread, clock: Clock): Promise<void> {
+export async function diagnosticsRoutes(app: App, thread: RemoteThread<DiagnosticsDesk>, clock: Clock): Promise<void> {
   const handOver = (method: 'receive' | 'erase') => {
     let waiting = 0;
     return async ({ body }: FastifyRequest, reply: FastifyReply): Promise<Receipt> => {

@@ -1,0 +1,32 @@
+import type { Report } from '@wildfire-map/core/privacy/report';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon } from '@/components/ui/Icon';
+import { rowStyles } from '@/components/ui/rowStyles';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { useFormat } from '@/hooks/useFormat';
+import { Verbatim } from './Verbatim';
+
+export function ReportRow({ report }: { report: Report }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [open, setOpen] = useState(false);
+  return (
+    <View>
+      <Touchable aria-expanded={open} onPress={() => setOpen(!open)} style={rowStyles.row}>
+        <View style={rowStyles.texts}>
+          <Text>
+            {report.kind === 'usage' ? t(`privacy.events.${report.event}`) : t(`privacy.reports.kinds.${report.kind}`)}
+          </Text>
+          <Text variant="secondary" color="muted">
+            {t('privacy.reports.summary', { date: format.date(report.day), number: format.number(report.count) })}
+          </Text>
+        </View>
+        <Icon name={open ? 'chevron-up' : 'chevron-down'} size={13} />
+      </Touchable>
+      {open && <Verbatim value={report} />}
+    </View>
+  );
+}
