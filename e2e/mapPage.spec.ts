@@ -5,12 +5,14 @@ import { MapPageHost } from './support/MapPageHost';
 const FIRE = { lat: 37.5, lon: -6.5 };
 const CENTRE = { x: 195, y: 422 };
 
-/** A square of detections about 500 m apart. */
+/** A square of detections about 900 m apart. */
 const fireOf = (count, { lat, lon } = FIRE) =>
   Array.from({ length: count }, (_, index) => {
     const side = Math.ceil(Math.sqrt(count));
-    return detectionAt(lat + Math.floor(index / side) * 0.005, lon + (index % side) * 0.006, { confidence: index % 3 });
+    return detectionAt(lat + Math.floor(index / side) * 0.008, lon + (index % side) * 0.01, { confidence: index % 3 });
   });
+const sceneFor = ({ url }, pieces, more) =>
+  sceneOf(pieces, { look: { ...sceneOf([]).look, backendUrl: url }, ...more });
 const total = ({ marks }) => marks.reduce((sum, { count }) => sum + count, 0);
 
 const test = base.extend({
@@ -18,8 +20,7 @@ const test = base.extend({
   async openMap({ page, backend }, use) {
     let host;
     await use(async (pieces, camera, { platform, ...more } = {}) => {
-      const scene = sceneOf(pieces, more);
-      host = new MapPageHost(page, { ...scene, look: { ...scene.look, backendUrl: backend.url } }, camera, platform);
+      host = new MapPageHost(page, sceneFor(backend, pieces, more), camera, platform);
       await host.load();
       await host.settled();
       return host;
@@ -29,7 +30,10 @@ const test = base.extend({
 });
 
 for (const platform of ['android', 'ios']) {
-  test(`with messages as ${platform} delivers them, taps lead from the world to one detection`, async ({ openMap, touch }) => {
+  test(`with messages as ${platform} delivers them, taps lead from the world to one detection`, async ({
+    openMap,
+    touch,
+  }) => {
     const fire = fireOf(40);
     const map = await openMap(piecesAt(fire), null, { platform });
     const world = await map.settled();
@@ -54,7 +58,10 @@ for (const platform of ['android', 'ios']) {
   });
 }
 
-test('a tap on a summary point follows it in as finer cells arrive, until it comes apart', async ({ openMap, touch }) => {
+test('a tap on a summary point follows it in as finer cells arrive, until it comes apart', async ({
+  openMap,
+  touch,
+}) => {
   const fire = fireOf(1600);
   const map = await openMap(piecesAt(fire, 0, 500), { ...FIRE, zoom: 1 });
   await touch.tap((await map.settled()).marks[0]);
@@ -91,7 +98,11 @@ test('every frame counts each detection once while the zoom and the cells change
   expect((await map.read()).marks[0].label).toMatch(/^1\s234$/);
 });
 
-test('a held touch and a right click are long presses; a drag and a pinch are not', async ({ openMap, touch, page }) => {
+test('a held touch and a right click are long presses; a drag and a pinch are not', async ({
+  openMap,
+  touch,
+  page,
+}) => {
   const map = await openMap(piecesAt([detectionAt(FIRE.lat, FIRE.lon)]), { ...FIRE, zoom: 8 });
   await page.evaluate(() => addEventListener('contextmenu', (event) => event.stopPropagation(), true));
   await touch.longPress(CENTRE, 600);
@@ -110,7 +121,7 @@ test('a held touch and a right click are long presses; a drag and a pinch are no
 });
 
 test('both sides of the antimeridian show after two trips round the world', async ({ openMap, touch }) => {
-  const fiji = [detectionAt(-17, 178), detectionAt(-17, -178)];
+  const fiji = [detectionAt(-17, 176), detectionAt(-17, -176)];
   const map = await openMap(piecesAt(fiji, 3), { lat: -17, lon: 180, zoom: -2 });
   for (let drag = 0; drag < 3; drag++) await touch.drag({ x: 340, y: 500 }, { x: -260, y: 0 });
   expect(total(await map.settled())).toBe(2);
@@ -125,13 +136,19 @@ test('both sides of the antimeridian show after two trips round the world', asyn
 test('marks and overlays outlive style changes, a lost GL context and a killed page', async ({ openMap, page }) => {
   const fire = fireOf(4);
   const selection = { id: fire[0].id, ...FIRE };
-  const incident = [[-6.51, 37.49], [-6.48, 37.49], [-6.48, 37.52]];
+  const incident = [
+    [-6.51, 37.49],
+    [-6.48, 37.49],
+    [-6.48, 37.52],
+  ];
   const map = await openMap(piecesAt(fire, 10), { ...FIRE, zoom: 5 }, { selection, incident });
   map.link.move({ kind: 'ease', to: { ...FIRE, zoom: 13 } });
 
   const drawn = async () => {
     const { marks, camera, selection } = await map.settled();
-    const layers = await Promise.all(['footprint-fill', 'selected-footprint', 'incident-fill'].map((id) => map.features(id)));
+    const layers = await Promise.all(
+      ['footprint-fill', 'selected-footprint', 'incident-fill'].map((id) => map.features(id)),
+    );
     return { dots: marks.length, zoom: camera.zoom, selection, layers: layers.map(({ length }) => length > 0) };
   };
   const whole = { dots: 4, zoom: 13, selection: selection.id, layers: [true, true, true] };
@@ -155,39 +172,90 @@ test('marks and overlays outlive style changes, a lost GL context and a killed p
   await expect.poll(drawn).toEqual(whole);
 });
 
-test('starts offline on its bundled outlines, and asks for the tiles again once online', async ({ openMap, backend, page }) => {
+test('starts offline on its bundled outlines, and asks for the tiles again once online', async ({
+  openMap,
+  backend,
+  page,
+}) => {
   await backend.halt();
   const map = await openMap(piecesAt(fireOf(9)), { ...FIRE, zoom: 5 }, { online: false });
   expect(total(await map.settled())).toBe(9);
   expect(await map.features('outline-land')).not.toEqual([]);
 
   await backend.restart();
-  const tile = page.context().waitForEvent('response', (response) => response.url().includes('/basemap/') && response.ok());
+  const tile = page
+    .context()
+    .waitForEvent('response', (response) => response.url().includes('/basemap/') && response.ok());
   map.show({ online: true });
   await tile;
 });
 
-test('reaches no server but its backend, and runs no script but its own', async ({ openMap, startBackend, backend, page }) => {
+test('reaches no server but its backend, and runs no script but its own', async ({
+  openMap,
+  startBackend,
+  backend,
+  page,
+}) => {
   const other = await startBackend({ poll: false });
   const map = await openMap([], null);
-  const reaches = (url) => page.evaluate((status) => fetch(status).then(() => true, () => false), `${url}/status`);
+  const reaches = (url) =>
+    page.evaluate(
+      (status) =>
+        fetch(status).then(
+          () => true,
+          () => false,
+        ),
+      `${url}/status`,
+    );
   expect([await reaches(backend.url), await reaches(other.url)]).toEqual([true, false]);
 
   const id = `</script>"'<img src=x onerror="window.ran=1">\u2028`;
   map.show({ selection: { id, ...FIRE } });
   expect((await map.settled()).selection).toBe(id);
-  await page.evaluate(() => document.body.append(Object.assign(document.createElement('script'), { text: 'window.ran=1' })));
+  await page.evaluate(() =>
+    document.body.append(Object.assign(document.createElement('script'), { text: 'window.ran=1' })),
+  );
   expect(await page.evaluate('window.ran')).toBeUndefined();
 });
 
-test('says so when there is no WebGL', async ({ page }) => {
+test('says so when there is no WebGL', async ({ page, backend }) => {
   await page.addInitScript(() => {
     const { getContext } = HTMLCanvasElement.prototype;
     HTMLCanvasElement.prototype.getContext = function (kind, options) {
       return kind.startsWith('webgl') ? null : getContext.call(this, kind, options);
     };
   });
-  const map = new MapPageHost(page, sceneOf([]), null);
+  const map = new MapPageHost(page, sceneFor(backend, []), null);
   await map.load();
   await expect.poll(() => map.sent('error').map(({ error }) => error.kind)).toEqual(['noWebGL']);
+});
+
+test('hundreds of pans, zooms and style changes do not pile up in memory', async ({ openMap, page, context }) => {
+  await page.setViewportSize({ width: 200, height: 300 });
+  const map = await openMap([], null, { reducedMotion: true });
+  const session = await context.newCDPSession(page);
+  const STYLES = ['standard', 'satellite', 'hybrid'];
+
+  async function heapAfterTour(first, steps) {
+    for (let step = first; step < first + steps; step++) {
+      const place = { lat: ((step * 37) % 110) - 50, lon: ((step * 83) % 340) - 170 };
+      const look = {
+        ...map.scene.look,
+        style: STYLES[Math.floor(step / 10) % 3],
+        theme: step % 20 < 10 ? 'light' : 'dark',
+      };
+      map.link.move({ kind: 'ease', to: { ...place, zoom: 2 + (step % 13) } });
+      map.show({ look, detections: { ...map.scene.detections, pieces: piecesAt(fireOf(1000, place), 6) } });
+      await (step % 10 === 9 ? map.settled() : map.read());
+    }
+    await session.send('HeapProfiler.collectGarbage');
+    const { usedSize, backingStorageSize } = await session.send('Runtime.getHeapUsage');
+    return (usedSize + backingStorageSize) / 1e6;
+  }
+
+  // Keeping each step's cell alone would add 15 MB, and its points as much again.
+  const warm = await heapAfterTour(0, 90);
+  const later = await heapAfterTour(90, 210);
+  console.log('HEAP', warm, later);
+  expect(later - warm).toBeLessThan(10);
 });

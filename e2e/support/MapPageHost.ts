@@ -16,9 +16,10 @@ export const DELIVERY = {
 let built: Promise<string> | undefined;
 
 /** The HTML that the app puts in its WebView. */
-export const appHtml = async (backendUrl: string): Promise<string> => pageHtml(await (built ??= buildPage()), backendUrl);
+export const appHtml = async (backendUrl: string): Promise<string> =>
+  pageHtml(await (built ??= buildPage()), backendUrl);
 
-/** Plays the WebView: it loads the app's own HTML with no origin, and talks to it through the app's own link. */
+/** Plays the WebView: it loads the app's own HTML, and talks to it through the app's own link. */
 export class MapPageHost {
   readonly link: PageLink;
   readonly messages: PageMessage[] = [];
@@ -38,7 +39,10 @@ export class MapPageHost {
     const { page, link } = this;
     if (this.messages.length === 0) await page.exposeFunction('toApp', (text: string) => this.receive(text));
     link.disconnect();
-    await page.goto('about:blank');
+    // A blank document at the backend's address, as the WebView's `baseUrl` gives, whether or not the backend is up.
+    const baseUrl = `${this.scene.look.backendUrl}/`;
+    await page.route(baseUrl, (route) => route.fulfill({ contentType: 'text/html', body: '' }), { times: 1 });
+    await page.goto(baseUrl);
     await page.evaluate('window.ReactNativeWebView = { postMessage: window.toApp }; null');
     await page.setContent(await appHtml(this.scene.look.backendUrl));
   }

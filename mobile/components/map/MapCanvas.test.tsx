@@ -78,8 +78,8 @@ it('lets the page reach only the backend, go nowhere, and keep nothing', () => {
   render(canvas());
   const mayLoad = (url) => webView().onShouldStartLoadWithRequest({ url });
   expect(/connect-src [^;]*/.exec(webView().source.html)[0]).toBe('connect-src https://fires.example data: blob:');
-  expect(['about:blank', 'https://fires.example/', 'tel:1'].map(mayLoad)).toEqual([true, false, false]);
+  expect(['https://fires.example/', 'https://other.example/', 'tel:1'].map(mayLoad)).toEqual([true, false, false]);
   say({ type: 'ready' });
-  expect(mayLoad('about:blank')).toBe(false);
+  expect(mayLoad('https://fires.example/')).toBe(false);
   expect(webView()).toMatchObject({ incognito: true, cacheEnabled: false, allowFileAccess: false });
 });

@@ -98,6 +98,7 @@ export function MapCanvas({ ref, scene, initialCamera, label, ...handlers }: Map
     <MapFrame
       key={`${run} ${backendUrl}`}
       html={html}
+      backendUrl={backendUrl}
       label={label}
       onMessage={handleMessage}
       onKilled={handleKilled}

@@ -1,15 +1,19 @@
 import { useMemo, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { WebView } from 'react-native-webview';
+import { originOf } from '@/map-page/bridge/pageHtml';
 import type { MapFrameProps } from './MapFrameProps';
 
 // The WebView hands an address that is not on this list to the system's browser, without asking the guard below.
 const ASK_FOR_EVERY_ADDRESS = ['*'];
+const BLANK = 'about:blank';
 
-export function MapFrame({ html, label, onMessage, onKilled }: MapFrameProps) {
+export function MapFrame({ html, backendUrl, label, onMessage, onKilled }: MapFrameProps) {
   const webView = useRef<WebView>(null);
   const started = useRef(false);
-  const source = useMemo(() => ({ html }), [html]);
+  // Chromium keeps a page with no origin from the local network, so it takes the backend's. Nothing loads from there.
+  const baseUrl = originOf(backendUrl) ? new URL('/', backendUrl).href : BLANK;
+  const source = useMemo(() => ({ html, baseUrl }), [html, baseUrl]);
 
   return (
     <WebView
@@ -26,7 +30,7 @@ export function MapFrame({ html, label, onMessage, onKilled }: MapFrameProps) {
       onContentProcessDidTerminate={onKilled}
       onRenderProcessGone={onKilled}
       originWhitelist={ASK_FOR_EVERY_ADDRESS}
-      onShouldStartLoadWithRequest={({ url }) => !started.current && url === 'about:blank'}
+      onShouldStartLoadWithRequest={({ url }) => !started.current && (url === baseUrl || url === BLANK)}
       setSupportMultipleWindows={false}
       allowsLinkPreview={false}
       // The addresses of tiles tell where the user has looked, so none is kept on disk.

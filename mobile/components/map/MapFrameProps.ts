@@ -1,5 +1,6 @@
 export interface MapFrameProps {
   html: string;
+  backendUrl: string;
   label: string;
   /** `reply` sends text into the page that spoke. */
   onMessage(text: unknown, reply: (text: string) => void): void;

@@ -9,10 +9,11 @@ import { placeMarks, type Placed } from './placeMarks';
 export class MarkLayer {
   /** What the last frame showed. */
   placed: Placed<Mark>[] = [];
-  points: MarkPoint[] = [];
+  private points: MarkPoint[] = [];
   private readonly reader = new MarkPoints();
   private level = NaN;
   private marks: Mark[] = [];
+  private selected: { id?: string; mark?: Mark } = {};
 
   constructor(private readonly painter: MarkPainter) {}
 
@@ -28,9 +29,17 @@ export class MarkLayer {
 
   draw(view: Viewport, scene: Scene): void {
     const level = levelFor(view.zoom);
-    if (level !== this.level) this.marks = clusterPoints(this.points, level);
-    this.level = level;
+    if (level !== this.level) {
+      this.level = level;
+      this.marks = clusterPoints(this.points, level);
+      this.selected = {};
+    }
+    const id = scene.selection?.id;
+    if (id !== this.selected.id) {
+      const holdsIt = ({ points }: Mark): boolean => points.some(({ detection }) => detection?.id === id);
+      this.selected = { id, mark: id ? this.marks.find(holdsIt) : undefined };
+    }
     this.placed = placeMarks(this.marks, view);
-    this.painter.paint(this.placed, view, scene);
+    this.painter.paint(this.placed, this.selected.mark, view, scene);
   }
 }

@@ -1,5 +1,6 @@
 import { rankOf, type PackedDetection } from '@wildfire-map/core/cells/packedDetection';
 import { CONFIDENCE_LEVELS, type ConfidenceLevel } from '@wildfire-map/core/confidence';
+import { UNCLUSTERED_FROM_ZOOM } from '@wildfire-map/core/grid';
 import type { Scene } from '../bridge/scene';
 import { toWorld, type Viewport, type XY } from '../camera/viewport';
 import { BADGE_FONT } from '../fonts';
@@ -9,6 +10,8 @@ import { placeMarks, type Placed } from './placeMarks';
 
 const SELECTION_RADIUS_PX = 15;
 const BADGE_PADDING_PX = 12;
+/** Among badges a dot stands alone: there is no front to read, and a faint one would be missed. */
+const LONE_DOT_OPACITY = 0.7;
 
 /**
  * Paints the marks on a canvas over the map. Unlike a MapLibre layer, which is re-tiled on a worker and swapped in tile
@@ -26,22 +29,31 @@ export class MarkPainter {
 
   countText(count: number, language: string): string {
     if (language !== this.numbers.language) this.numbers = { language, format: new Intl.NumberFormat(language).format };
-    return this.numbers.format(count);
+    // French groups digits with a narrow space, too narrow to see at this size.
+    return this.numbers.format(count).replace(/\s/g, '\u00A0');
   }
 
-  paint(placed: readonly Placed<Mark>[], view: Viewport, scene: Scene): void {
+  /** `selected` is the mark that holds the selection, if one does. */
+  paint(placed: readonly Placed<Mark>[], selected: Mark | undefined, view: Viewport, scene: Scene): void {
     this.clear(view);
     const { selection, user, detections } = scene;
-    const selected: [PackedDetection, XY][] = [];
+    const faintest = view.zoom < UNCLUSTERED_FROM_ZOOM ? LONE_DOT_OPACITY : 0;
+    const badges: Placed<Mark>[] = [];
     for (const place of placed) {
       const dot = dotOf(place.mark);
-      if (!dot) this.badge(place, scene);
-      else if (dot.id === selection?.id) selected.push([dot, place]);
-      else this.dot(levelOf(dot), place, opacityAt(dot.minute, detections));
+      if (dot) this.dot(levelOf(dot), place, Math.max(faintest, opacityAt(dot.minute, detections)));
+      else badges.push(place);
     }
-    if (user) for (const place of placeMarks([toWorld(user)], view)) this.userDot(place, scene);
-    for (const [dot, place] of selected) this.dot(levelOf(dot), place, 1, 1.25);
-    if (selection) for (const place of placeMarks([toWorld(selection)], view)) this.selectionRing(place, scene);
+    if (user) for (const place of placeMarks([toWorld(user)], view)) this.userDot(place, badges, scene);
+    for (const place of badges) this.badge(place, place.mark === selected, scene);
+
+    const selectedDot = selected && dotOf(selected);
+    if (!selection || (selected && !selectedDot)) return;
+    for (const place of placeMarks([toWorld(selection)], view)) {
+      if (selectedDot) this.dot(levelOf(selectedDot), place, 1, 1.25);
+      this.circle(place, SELECTION_RADIUS_PX);
+      this.strokeSelection(scene);
+    }
   }
 
   private clear({ width, height }: Viewport): void {
@@ -81,10 +93,10 @@ export class MarkPainter {
     this.context.globalAlpha = 1;
   }
 
-  private badge({ mark, x, y }: Placed<Mark>, { look }: Scene): void {
+  private badge({ mark, x, y }: Placed<Mark>, isSelected: boolean, scene: Scene): void {
     const { context } = this;
     const { height, fontSize, fill, text } = badgeLook(mark.count);
-    const label = this.countText(mark.count, look.language);
+    const label = this.countText(mark.count, scene.look.language);
     context.font = `${fontSize}px ${BADGE_FONT}`;
     const width = Math.max(height, Math.min(56, context.measureText(label).width + BADGE_PADDING_PX));
 
@@ -94,7 +106,8 @@ export class MarkPainter {
     this.stroke(fill, 8);
     context.globalAlpha = 1;
     this.fill(fill);
-    this.stroke(DOT_RIM.colour, 1.5);
+    if (isSelected) this.strokeSelection(scene);
+    else this.stroke(DOT_RIM.colour, 1.5);
     context.fillStyle = text;
     // Digits stand 0.7 em tall. Engines disagree about the "middle" baseline.
     context.fillText(label, x, y + fontSize * 0.35, width - 7);
@@ -103,9 +116,12 @@ export class MarkPainter {
     if (mark.high > 0) this.dot('high', { x: x + (width - height) / 2 + corner + 1, y: y - corner - 1 }, 1, 0.72);
   }
 
-  private userDot(place: XY, { look }: Scene): void {
+  /** Under the badges, whose counts must stay legible. Where one covers it, its halo widens to show round it. */
+  private userDot(place: XY, badges: readonly XY[], { look }: Scene): void {
     const { user } = groundLook(look);
-    this.circle(place, 17);
+    const isCovered = badges.some(({ x, y }) => Math.hypot(x - place.x, y - place.y) < 24);
+    this.circle(place, isCovered ? 36 : 17);
+    if (isCovered) this.stroke(user, 2);
     this.context.globalAlpha = 0.2;
     this.fill(user);
     this.context.globalAlpha = 1;
@@ -114,9 +130,8 @@ export class MarkPainter {
     this.stroke(DOT_RIM.colour, 2.5);
   }
 
-  private selectionRing(place: XY, { look }: Scene): void {
+  private strokeSelection({ look }: Scene): void {
     const { ink, casing } = groundLook(look);
-    this.circle(place, SELECTION_RADIUS_PX);
     this.stroke(casing, 6);
     this.stroke(ink, 3);
   }

@@ -28,11 +28,15 @@ export const DOT_LOOKS: Record<ConfidenceLevel, DotLook> = {
 };
 
 /** The oldest dots stay plain to see: fading never hides a fire. */
-export const OLDEST_OPACITY = 0.35;
+export const OLDEST_OPACITY = 0.4;
 
+/** Detections take about 3 h to arrive, so the latest pass is seldom much younger than this. */
+const FRESH_HOURS = 6;
+
+/** Falls fastest at first, so that the last day's front stands out even in a week of detections. */
 export function opacityAt(minute: number, { now, windowHours }: Pick<DetectionScene, 'now' | 'windowHours'>): number {
-  const age = (toMinute(now) - minute) / (windowHours * 60);
-  return 1 - (1 - OLDEST_OPACITY) * Math.min(1, Math.max(0, age));
+  const hours = Math.min(windowHours, Math.max(FRESH_HOURS, (toMinute(now) - minute) / 60));
+  return 1 - ((1 - OLDEST_OPACITY) * Math.log(hours / FRESH_HOURS)) / Math.log(windowHours / FRESH_HOURS);
 }
 
 export interface BadgeLook {

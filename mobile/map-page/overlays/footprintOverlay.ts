@@ -31,7 +31,7 @@ const collect = (detections: PackedDetection[], scene: DetectionScene): GeoData 
     geometry: { type: 'Polygon', coordinates: [footprintOf(detection)] },
     properties: {
       colour: DOT_LOOKS[CONFIDENCE_LEVELS[rankOf(detection)]].fill,
-      strength: opacityAt(detection.minute, scene) ** 3,
+      strength: opacityAt(detection.minute, scene) ** 1.5,
     },
   })),
 });
@@ -58,14 +58,14 @@ export const footprintOverlay: Overlay = {
         type: 'fill',
         source: 'footprints',
         minzoom: UNCLUSTERED_FROM_ZOOM,
-        paint: { 'fill-color': ['get', 'colour'], 'fill-opacity': fadeIn(0.16), 'fill-antialias': false },
+        paint: { 'fill-color': ['get', 'colour'], 'fill-opacity': fadeIn(0.1), 'fill-antialias': false },
       },
       {
         id: 'footprint-edge',
         type: 'line',
         source: 'footprints',
         minzoom: UNCLUSTERED_FROM_ZOOM,
-        paint: { 'line-color': ['get', 'colour'], 'line-opacity': fadeIn(0.6), 'line-width': 1 },
+        paint: { 'line-color': ['get', 'colour'], 'line-opacity': fadeIn(0.65), 'line-width': 1 },
       },
     ],
   }),
