@@ -1,0 +1,74 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { BackHandler, Dimensions, Modal } from 'react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { Sheet } from './Sheet';
+import { Text } from './Text';
+
+jest.useFakeTimers();
+
+const settle = () => act(() => jest.advanceTimersByTimeAsync(500));
+
+async function open({ width = 390, ...props } = {}) {
+  const window = { width, height: 800, scale: 2, fontScale: 1 };
+  act(() => Dimensions.set({ window, screen: window }));
+  const handlers = { onClose: jest.fn(), onHeightChange: jest.fn() };
+  render(
+    <Sheet testID="sheet" title="Layers" {...handlers} {...props}>
+      <Text>Body</Text>
+    </Sheet>,
+  );
+  fireEvent(screen.getByTestId('sheet'), 'layout', { nativeEvent: { layout: { height: 400 } } });
+  await settle();
+  return handlers;
+}
+
+async function drag(translationY) {
+  const move = { translationY, velocityY: 0 };
+  act(() => fireGestureHandler(getByGestureTestId('sheet-drag'), [move, move, move]));
+  await settle();
+}
+
+test('reports what it covers, and nothing once it is gone', async () => {
+  const { onHeightChange } = await open();
+  expect(onHeightChange).toHaveBeenLastCalledWith(400, 0);
+  screen.unmount();
+  expect(onHeightChange).toHaveBeenLastCalledWith(0, 0);
+});
+
+test('is a side panel on a wide screen', async () => {
+  const { onHeightChange } = await open({ width: 1024 });
+  expect(onHeightChange).toHaveBeenLastCalledWith(0, 412);
+});
+
+test('drags up to a height that leaves a strip of the map', async () => {
+  await open();
+  expect(screen.getByTestId('sheet')).toHaveAnimatedStyle({ maxHeight: 400 });
+  await drag(-700);
+  expect(screen.getByTestId('sheet')).toHaveAnimatedStyle({ maxHeight: 630 });
+});
+
+test('comes back from a short drag down, and closes after a long one', async () => {
+  const { onClose } = await open();
+  await drag(60);
+  expect(onClose).not.toHaveBeenCalled();
+  await drag(300);
+  expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+test('takes the back button', async () => {
+  const listen = jest.spyOn(BackHandler, 'addEventListener');
+  const { onClose } = await open();
+  expect(listen.mock.lastCall[1]()).toBe(true);
+  expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+test('as a modal, closes when the system asks', async () => {
+  const { onClose } = await open({ modal: true });
+  fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
+  expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+test('offers no way out without onClose', async () => {
+  await open({ modal: true, onClose: undefined });
+  expect(screen.queryByRole('button')).toBeNull();
+});
