@@ -5,7 +5,9 @@ const channels = (hex) => hex.match(/\w\w/g).map((pair) => parseInt(pair, 16) / 
 
 /** The colour of layers painted in order on an opaque first one. */
 const flatten = (...layers) =>
-  layers.map(channels).reduce((below, [r, g, b, alpha = 1]) => [r, g, b].map((v, i) => v * alpha + below[i] * (1 - alpha)));
+  layers
+    .map(channels)
+    .reduce((below, [r, g, b, alpha = 1]) => [r, g, b].map((v, i) => v * alpha + below[i] * (1 - alpha)));
 
 function luminance(color) {
   const [r, g, b] = color.map((v) => (v <= 0.04045 ? v / 12.92 : ((v + 0.055) / 1.055) ** 2.4));

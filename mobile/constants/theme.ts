@@ -52,7 +52,7 @@ export const COLORS: Record<Scheme, Colors> = { light, dark };
 export const TONES = {
   neutral: { fill: '#88888829', text: 'text' },
   accent: { fill: '#0A7EA42E', text: 'link' },
-  caution: { fill: '#FFD84D40', text: 'warning' },
+  caution: { fill: '#FFD84D2B', text: 'warning' },
   warning: { fill: '#FC9E2333', text: 'warning' },
   danger: { fill: '#FF0C0C24', text: 'error' },
 } as const satisfies Record<string, { fill: string; text: ColorName }>;

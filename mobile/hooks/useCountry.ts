@@ -1,22 +1,18 @@
 import { useEffect, useState } from 'react';
 import { MOTION_MS } from '@/constants/theme';
+import { loadCountryAt } from '@/services/loadCountryAt';
 
-type CountryAt = (lat: number, lon: number) => string | null;
-
-/** The country's code, null at sea, and undefined until the boundaries have loaded, which is after the first paint. */
+/** The country's code, or null at sea. Undefined until the boundaries have loaded, after the sheet has slid in. */
 export function useCountry(lat: number, lon: number): string | null | undefined {
-  const [countryAt, setCountryAt] = useState<CountryAt>();
+  const [countryAt, setCountryAt] = useState<Awaited<ReturnType<typeof loadCountryAt>>>();
   useEffect(() => {
-    // Only the web build downloads this. If that fails, the country is left out until the next sheet opens.
-    const load = () => import('@wildfire-map/core/countries/countryAt');
-    const timer = setTimeout(
-      () =>
-        load().then(
-          (loaded) => setCountryAt(() => loaded.countryAt),
-          () => undefined,
-        ),
-      MOTION_MS,
-    );
+    // If the web's download fails, the country is left out.
+    const load = () =>
+      loadCountryAt().then(
+        (loaded) => setCountryAt(() => loaded),
+        () => undefined,
+      );
+    const timer = setTimeout(load, MOTION_MS);
     return () => clearTimeout(timer);
   }, []);
   return countryAt?.(lat, lon);

@@ -39,7 +39,10 @@ test.each([
   [71 * 60, '2 days ago', 'il y a 2 jours'],
 ])('an age of %d minutes is "%s"', (minutes, inEnglish, inFrench) => {
   const now = Date.UTC(2026, 7, 14);
-  expect([english, french].map((format) => plain(format.age(now - minutes * 60_000, now)))).toEqual([inEnglish, inFrench]);
+  expect([english, french].map((format) => plain(format.age(now - minutes * 60_000, now)))).toEqual([
+    inEnglish,
+    inFrench,
+  ]);
 });
 
 test('a time gains its date when it is not today', () => {

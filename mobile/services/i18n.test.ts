@@ -17,7 +17,8 @@ test('both languages have the same strings', () => {
 
 test('a translation keeps its placeholders', () => {
   const differing = [...english].filter(
-    ([key, text]) => !key.endsWith('_one') && String(placeholders(text)) !== String(placeholders(french.get(key) ?? '')),
+    ([key, text]) =>
+      !key.endsWith('_one') && String(placeholders(text)) !== String(placeholders(french.get(key) ?? '')),
   );
   expect(differing).toEqual([]);
 });

@@ -1,4 +1,4 @@
-import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
+import { act, cleanup, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { DEFAULT_PREFERENCES } from '@wildfire-map/core/models/preferences';
 import { Toast } from '@/components/ui/Toast';
@@ -50,11 +50,17 @@ jest.useFakeTimers();
 const settle = () => act(() => jest.advanceTimersByTimeAsync(3000));
 
 async function open({ api, incident, detection, ...props } = {}) {
+  cleanup();
   const fixtures = { incident: () => ({ ...INCIDENT, ...incident }), ...api?.fixtures };
   const fake = await installFakeDataApi({ ...api, fixtures });
   render(
     <>
-      <DetectionSheet detection={{ ...DETECTION, ...detection }} onClose={jest.fn()} onShowIncident={jest.fn()} {...props} />
+      <DetectionSheet
+        detection={{ ...DETECTION, ...detection }}
+        onClose={jest.fn()}
+        onShowIncident={jest.fn()}
+        {...props}
+      />
       <Toast />
     </>,
   );
@@ -148,7 +154,10 @@ test('tells of heat that persists from 7 days on, without calling it harmless', 
   await open({ incident: { heatDays: 6 } });
   expect(screen.queryByText(/industry/)).toBeNull();
   await open({ incident: { heatDays: 7 } });
-  expectTexts('Heat here on 7 of the last 14 days', /often industry, gas flares or volcanoes. This can still be a wildfire/);
+  expectTexts(
+    'Heat here on 7 of the last 14 days',
+    /often industry, gas flares or volcanoes. This can still be a wildfire/,
+  );
 });
 
 test('marks an incomplete count, and a start that the history may not reach', async () => {

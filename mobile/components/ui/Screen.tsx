@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { DatasetLabel } from '@/components/DatasetLabel';
 import { SIZE, SPACE } from '@/constants/theme';
 import { themedStyles } from '@/hooks/themedStyles';
 import { useBottomInset } from '@/hooks/useBottomInset';
@@ -18,6 +19,9 @@ export function Screen({ scroll = true, children }: ScreenProps) {
   const bottom = useBottomInset();
   return (
     <View style={[styles.screen, { paddingLeft: left, paddingRight: right }]}>
+      <View style={styles.dataset}>
+        <DatasetLabel />
+      </View>
       {scroll ? (
         <ScrollView
           automaticallyAdjustKeyboardInsets
@@ -35,6 +39,7 @@ export function Screen({ scroll = true, children }: ScreenProps) {
 
 const useStyles = themedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
+  dataset: { alignSelf: 'center', maxWidth: '100%' },
   content: { flexGrow: 1, width: '100%', maxWidth: SIZE.content, alignSelf: 'center' },
   padded: { gap: SPACE.xl, padding: SPACE.lg },
 }));
