@@ -1,11 +1,12 @@
 import { LIVE_DATASET } from '@wildfire-map/core/dataset';
 import { Command, Option } from 'commander';
 import { readConfig } from '../config';
+import { summariseReports } from '../diagnostics/summariseReports';
 import { VERSION } from '../paths';
 import type { DemoOptions } from './demo';
 import { readTime, wholeNumber } from './readOptions';
 import { serve, type Service } from './serve';
-import { printError } from './terminal';
+import { print, printError } from './terminal';
 
 const SETTINGS_HELP = `
 Settings, as environment variables:
@@ -13,6 +14,7 @@ Settings, as environment variables:
   DATA_DIR        where the databases are kept (./data)
   CONTACT         your email or web address, which the providers see in the User-Agent
   FIRMS_KEY       a free NASA FIRMS key, to fill in the second week of history
+  TRUST_PROXY     proxies whose X-Forwarded-For is believed: loopback (the default), none, or addresses
   BASEMAP_FILE, IMAGERY_FILE
                   PMTiles files to use in place of the built-in maps
   FIRMS_URL, EFFIS_URL, EFFIS_API_URL, WEATHER_URL
@@ -58,6 +60,11 @@ export async function runCommand(args: string[], buildWebApp?: () => void): Prom
     )
     // Loaded on demand, so that a live backend holds none of the stand-ins.
     .action(async (options: DemoOptions) => start(await (await import('./demo')).demoService(options)));
+
+  program
+    .command('diagnostics')
+    .description('summarise the opt-in reports in DATA_DIR: errors, failed calls, timings and usage')
+    .action(() => print(summariseReports(readConfig(process.env).DATA_DIR)));
 
   try {
     await program.parseAsync(args, { from: 'user' });

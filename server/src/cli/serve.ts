@@ -5,6 +5,7 @@ import { startBackend, type Backend } from '../backend';
 import type { Config } from '../config';
 import type { Context } from '../feature';
 import { WEB_ROOT } from '../paths';
+import { reportFirstPoll } from './reportFirstPoll';
 import { print, printError } from './terminal';
 
 export type Service = Omit<Context, 'log'>;
@@ -46,18 +47,6 @@ function stopOnSignals(backend: Backend): () => boolean {
   return () => stopping;
 }
 
-function reportFirstPoll(backend: Backend, demoCommand: string): void {
-  const { sources } = backend.status();
-  const failing = sources.filter(({ state }) => state === 'failing');
-  if (failing.length < sources.length || sources.length === 0) {
-    const behind = failing.length > 0 ? ` Still failing: ${failing.map(({ id }) => id).join(', ')}.` : '';
-    print(`Ready.${behind}`);
-  } else {
-    print(`No provider answered. The backend serves what it has, and keeps trying.`);
-    print(`To see the app on sample data, with no network, run: ${demoCommand}`);
-  }
-}
-
 /** Starts the backend and its polling, and keeps the operator told. Gives the port. */
 export async function serve(
   service: Service,
@@ -79,8 +68,6 @@ export async function serve(
       'Please set CONTACT to your email or web address. MET Norway asks for one, and may refuse weather without.',
     );
   }
-  print('Loading the data. The map fills in as it arrives.');
-  const demoCommand = process.env.npm_package_name === 'wildfire-map' ? 'npm run demo' : 'wildfire-map demo';
-  void backend.poll().then(() => isStopping() || reportFirstPoll(backend, demoCommand));
+  void reportFirstPoll(backend, isStopping);
   return backend.port;
 }

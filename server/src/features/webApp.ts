@@ -10,6 +10,7 @@ export const webApp = (root: string): Feature => ({
     await app.register(fastifyStatic, {
       root,
       preCompressed: true,
+      dotfiles: 'ignore',
       cacheControl: false,
       decorateReply: false,
       setHeaders(response, path) {
