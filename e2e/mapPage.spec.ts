@@ -253,9 +253,8 @@ test('hundreds of pans, zooms and style changes do not pile up in memory', async
     return (usedSize + backingStorageSize) / 1e6;
   }
 
-  // Keeping each step's cell alone would add 15 MB, and its points as much again.
+  // The later steps bring 210,000 detections, so keeping even 25 bytes of each would fail.
   const warm = await heapAfterTour(0, 90);
   const later = await heapAfterTour(90, 210);
-  console.log('HEAP', warm, later);
-  expect(later - warm).toBeLessThan(10);
+  expect(later - warm).toBeLessThan(5);
 });

@@ -8,8 +8,9 @@ import { detectionAt, piecesAt, sceneOf } from '../mobile/map-page/testScenes';
 import { appHtml, DELIVERY } from './support/MapPageHost';
 import { hasWebKit, WebKitDriver } from './support/WebKitDriver';
 
+/* eslint-disable no-empty-pattern -- Playwright reads a fixture's needs from its first parameter. */
 const test = base.extend({
-  async webKit({ browserName: _ }, use) {
+  async webKit({}, use) {
     const blankPage = createServer((_request, response) => response.setHeader('content-type', 'text/html').end());
     await once(blankPage.listen(0, '127.0.0.1'), 'listening');
     const webKit = new WebKitDriver();
@@ -22,7 +23,7 @@ const test = base.extend({
       blankPage.close();
     }
   },
-  async backend({ browserName: _ }, use) {
+  async backend({}, use) {
     const backend = await startTestBackend({ poll: false });
     await use(backend);
     await backend.stop();

@@ -20,7 +20,8 @@ const latLonOf = ({ lat, lng }: LngLat): LatLon => ({ lat, lon: wrapLon(lng) });
 /** The running map: it draws each scene that it is given, and reports what the user does. */
 export class MapPage {
   private readonly size: Size = { width: innerWidth || 1, height: innerHeight || 1 };
-  private readonly painter = new MarkPainter(document.getElementById('marks') as HTMLCanvasElement);
+  private readonly canvas = document.getElementById('marks') as HTMLCanvasElement;
+  private readonly painter = new MarkPainter(this.canvas);
   private readonly marks = new MarkLayer(this.painter);
   private readonly dive = new ClusterDive();
   private readonly map: MapLibre;
@@ -51,7 +52,9 @@ export class MapPage {
     this.scene = scene;
     this.marks.load(scene);
     this.draw();
-    if (isFirst || scene.detections !== before.detections) this.send({ type: 'drawn', total: this.marks.total });
+    if (isFirst || scene.detections !== before.detections) {
+      requestAnimationFrame(() => this.send({ type: 'drawn', total: this.marks.total }));
+    }
 
     this.camera.show(scene);
     this.restyle();
@@ -96,6 +99,7 @@ export class MapPage {
     const { map } = this;
     // MapLibre fires this in the frame that it is about to draw, so the marks never lag the ground.
     map.on('move', () => this.draw());
+    this.canvas.addEventListener('contextrestored', () => this.draw());
     map.on('click', (event) => this.tap(event));
     // MapLibre raises this for a right click, and by its own timer for a held touch.
     map.on('contextmenu', ({ lngLat }) => {

@@ -42,5 +42,7 @@ export function createMap(size: Size, camera: Camera | null, reduceMotion: boole
   });
   map.touchZoomRotate.disableRotation();
   map.keyboard.disableRotation();
+  // The app names the frame in the user's language; MapLibre would add an English name inside it.
+  for (const name of ['role', 'aria-label']) map.getCanvas().removeAttribute(name);
   return map;
 }

@@ -25,6 +25,8 @@ export class MarkPainter {
 
   constructor(private readonly canvas: HTMLCanvasElement) {
     this.context = contextOf(canvas);
+    // Android can take a background page's canvases away, the sprites with them.
+    canvas.addEventListener('contextlost', () => this.sprites.clear());
   }
 
   countText(count: number, language: string): string {
