@@ -1,11 +1,15 @@
 import { buildBoundaries } from './buildBoundaries';
 import { buildCountryTable } from './buildCountryTable';
+import { buildImagery } from './buildImagery';
 import { buildOutlines } from './buildOutlines';
+import { buildTiles } from './buildTiles';
 
 const STEPS: Record<string, () => void | Promise<void>> = {
   boundaries: buildBoundaries,
   countries: buildCountryTable,
   outlines: buildOutlines,
+  tiles: buildTiles,
+  imagery: buildImagery,
 };
 
 const asked = process.argv.slice(2);

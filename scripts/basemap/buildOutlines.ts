@@ -5,7 +5,7 @@ import { countryShapes } from './countryShapes';
 import { readFeatures, reshape, runMapshaper } from './mapshaper';
 import { repositoryPath, sources } from './sources';
 
-const TERRITORY_LABEL_ZOOM = 4.5;
+const TERRITORY_LABEL_ZOOM = 6;
 
 interface Label {
   ISO_A2_EH: string;
@@ -36,7 +36,7 @@ export function buildOutlines(): void {
     .filter((place, index, all) => all.findIndex(({ ISO_A2_EH }) => ISO_A2_EH === place.ISO_A2_EH) === index);
   const labels = places.map(({ ISO_A2_EH, LABEL_X, LABEL_Y, MIN_LABEL, POP_EST }) => {
     // Natural Earth counts zoom in tiles of 256 px, and the map in tiles of 512.
-    const zoom = POP_EST < 500_000 && MIN_LABEL > 3 ? TERRITORY_LABEL_ZOOM : MIN_LABEL - 1;
+    const zoom = POP_EST < 100_000 && MIN_LABEL > 3 ? TERRITORY_LABEL_ZOOM : MIN_LABEL - 1;
     return [ISO_A2_EH, [LABEL_X, LABEL_Y, zoom].map((value) => Number(value.toFixed(2)))];
   });
   writeFileSync(repositoryPath('mobile/map-page/style/countryLabels.json'), JSON.stringify(Object.fromEntries(labels)));

@@ -14,7 +14,7 @@ type Layout = NonNullable<SymbolLayerSpecification['layout']>;
 const rank: ExpressionSpecification = ['coalesce', ['get', 'population_rank'], 0];
 const isCity: ExpressionSpecification = ['any', ['>=', rank, CITY_RANK], ['==', ['get', 'capital'], 'yes']];
 
-/** In drawing order. A later label takes its place first, so countries and cities win over towns. */
+/** In drawing order. A later label takes its place first, so cities win over towns. */
 export function labelLayers(colors: MapColors, language: 'en' | 'fr', mainOnly: boolean): SymbolLayerSpecification[] {
   const ink = (color: string) => ({ 'text-color': color, 'text-halo-color': colors.halo, 'text-halo-width': 1.3 });
   const label = (
@@ -77,30 +77,35 @@ export function labelLayers(colors: MapColors, language: 'en' | 'fr', mainOnly: 
       'text-padding': 5,
     }),
   ];
+  const countries = (id: string, minzoom: number, maxzoom: number, layout?: Layout): SymbolLayerSpecification => ({
+    id,
+    type: 'symbol',
+    source: COUNTRY_NAMES,
+    minzoom,
+    maxzoom,
+    filter: ['<=', ['get', 'zoom'], ['+', ['zoom'], 0.5]],
+    layout: {
+      ...capitals,
+      'text-field': ['get', 'name'],
+      'text-font': BOLD,
+      'text-size': byZoom({ 1: 9, 5: 13 }),
+      'text-max-width': 7,
+      'text-padding': 4,
+      'symbol-sort-key': ['get', 'rank'],
+      ...layout,
+    },
+    paint: ink(colors.country),
+  });
   const main: SymbolLayerSpecification[] = [
+    // From zoom 4 a country's name steps aside for its cities; farther out, they give way to it.
+    countries('countries-near', 4, 8, { 'text-variable-anchor': ['center', 'top', 'bottom'], 'text-radial-offset': 1 }),
     label('cities', 'places', [kindIs('locality'), isCity], colors.city, {
       ...settlement,
       'text-font': BOLD,
       'text-size': byZoom({ 3: 11, 7: ['case', ['>=', rank, 11], 14, 12], 12: 17 }),
       'text-padding': 5,
     }),
-    {
-      id: COUNTRY_NAMES,
-      type: 'symbol',
-      source: COUNTRY_NAMES,
-      maxzoom: 7,
-      filter: ['<=', ['get', 'zoom'], ['+', ['zoom'], 0.5]],
-      layout: {
-        ...capitals,
-        'text-field': ['get', 'name'],
-        'text-font': BOLD,
-        'text-size': byZoom({ 1: 9, 5: 13 }),
-        'text-max-width': 7,
-        'text-padding': 4,
-        'symbol-sort-key': ['get', 'rank'],
-      },
-      paint: ink(colors.country),
-    },
+    countries('countries-far', 0, 4),
   ];
   return mainOnly ? main : [...lesser, ...main];
 }
