@@ -18,6 +18,9 @@ export const webApp = (root: string): Feature => ({
           'cache-control',
           HASHED_NAME.test(path) ? 'public, max-age=31536000, immutable' : 'no-cache',
         );
+        // A sandboxed frame can still navigate itself. The map page comes by srcdoc, so this pins it there.
+        response.setHeader('content-security-policy', "frame-src 'none'");
+        response.setHeader('referrer-policy', 'no-referrer');
         response.setHeader('vary', 'accept-encoding');
       },
     });

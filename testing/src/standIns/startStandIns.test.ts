@@ -92,7 +92,7 @@ describe('a fault', () => {
     ['html', /^<!DOCTYPE html>/],
     ['invalid-key', /^Invalid MAP_KEY\.$/],
     ['empty', /^latitude.*daynight\n$/],
-    ['truncated', /\n40,22,.*,0953,T$|\n40,22,.*,0953,T,$/],
+    ['truncated', /\n40,22,.*,0953$/],
     ['rubbish', /\uFFFD/],
   ])('%s comes under 200', async (fault, body) => {
     standIns.fail('firms', fault);
