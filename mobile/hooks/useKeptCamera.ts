@@ -1,11 +1,11 @@
 import { cameraToKeep } from '@wildfire-map/core/cameraToKeep';
-import { WORLD } from '@wildfire-map/core/geo';
-import { viewAround } from '@wildfire-map/core/viewAround';
 import { useEffect, useState } from 'react';
-import { Dimensions } from 'react-native';
 import type { Camera } from '@/map-page/bridge/appMessage';
+import { estimateView } from '@/services/estimateView';
 import { cameraStore } from '@/services/local/cameraStore';
 import { useMapStore } from './useMapStore';
+
+const FAR_OUT = { lat: 0, lon: 0, zoom: 0 };
 
 /** The camera to open on: undefined while it is read, null for the whole world. From then on, it keeps each new view. */
 export function useKeptCamera(): Camera | null | undefined {
@@ -14,10 +14,8 @@ export function useKeptCamera(): Camera | null | undefined {
   useEffect(() => {
     void cameraStore.read().then((stored) => {
       const kept = stored.status === 'ok' ? stored.value : null;
-      const { width, height } = Dimensions.get('window');
-      // The view is worked out here, so that its cells load while the map page starts.
-      const view = kept ? { ...kept, bbox: viewAround(kept, width, height) } : { lat: 0, lon: 0, zoom: 0, bbox: WORLD };
-      useMapStore.setState({ view: { ...view, settled: false } });
+      // So that the view's cells load while the map page starts.
+      useMapStore.setState({ view: estimateView(kept ?? FAR_OUT) });
       setCamera(kept);
     });
     return useMapStore.subscribe(({ view, positions }, before) => {
