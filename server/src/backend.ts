@@ -2,6 +2,7 @@ import type { AddressInfo } from 'node:net';
 import type { Status } from '@wildfire-map/core/models/status';
 import { createApp, type App } from './app';
 import type { Context, Feature } from './feature';
+import { basemapFeature } from './features/basemapFeature';
 import { burnedFeature } from './features/burnedFeature';
 import { detectionsFeature } from './features/detectionsFeature';
 import { diagnosticsFeature } from './features/diagnosticsFeature';
@@ -26,6 +27,7 @@ export async function startBackend(context: Context, webRoot?: string): Promise<
     detections,
     burnedFeature(context, detections.lookup),
     weather(context),
+    basemapFeature(context),
     diagnosticsFeature(context),
   ];
   if (webRoot) features.push(webApp(webRoot));
