@@ -2,8 +2,9 @@ import { rankOf, type PackedDetection } from '@wildfire-map/core/cells/packedDet
 import { CONFIDENCE_LEVELS, type ConfidenceLevel } from '@wildfire-map/core/confidence';
 import { UNCLUSTERED_FROM_ZOOM } from '@wildfire-map/core/grid';
 import type { Scene } from '../bridge/scene';
-import { toWorld, type Viewport, type XY } from '../camera/viewport';
+import { toScreen, toWorld, type Viewport, type XY } from '../camera/viewport';
 import { BADGE_FONT } from '../fonts';
+import { MAP_COLORS } from '../style/mapColors';
 import { dotOf, type Mark } from './clusterPoints';
 import { badgeLook, DOT_BOX_PX, DOT_LOOKS, DOT_RIM, groundLook, opacityAt } from './markLook';
 import { placeMarks, type Placed } from './placeMarks';
@@ -38,6 +39,7 @@ export class MarkPainter {
   /** `selected` is the mark that holds the selection, if one does. */
   paint(placed: readonly Placed<Mark>[], selected: Mark | undefined, view: Viewport, scene: Scene): void {
     this.clear(view);
+    this.southPole(view, scene);
     const { selection, user, detections } = scene;
     const faintest = view.zoom < UNCLUSTERED_FROM_ZOOM ? LONE_DOT_OPACITY : 0;
     const badges: Placed<Mark>[] = [];
@@ -67,6 +69,14 @@ export class MarkPainter {
     context.setTransform(ratio, 0, 0, ratio, 0, 0);
     context.clearRect(0, 0, width + 1, height + 1);
     context.textAlign = 'center';
+  }
+
+  /** The projection cuts Antarctica off in a straight line. Its colour is carried on to the foot of the screen. */
+  private southPole(view: Viewport, { look }: Scene): void {
+    const top = toScreen(view, { x: view.x, y: 1 }).y - 1;
+    if (top >= view.height) return;
+    this.context.fillStyle = MAP_COLORS[look.style === 'standard' ? look.theme : 'imagery'].land;
+    this.context.fillRect(0, top, view.width, view.height - top);
   }
 
   /** Thousands of dots can be in view, so each shape is drawn once and then stamped. */

@@ -105,7 +105,13 @@ describe('clusterPoints', () => {
       5,
     );
     expect(others).toEqual([]);
-    expect(Math.abs(toLatLon(mark).lon)).toBeCloseTo(180);
+    expect(Math.abs(toLatLon(mark).lon)).toBeCloseTo(179.9);
+  });
+
+  it('stands a badge on the larger of two fires, not between them', () => {
+    const rows = [detectionAt(45, 5), ...[1, 2, 3].map(() => detectionAt(10, 5))];
+    const marks = clusterPoints(pointsOf(piecesAt(rows)), 0);
+    expect(marks.map((mark) => [mark.count, Math.round(toLatLon(mark).lat)])).toEqual([[4, 10]]);
   });
 
   it('stops at zoom 12, where the newest dot is on top', () => {

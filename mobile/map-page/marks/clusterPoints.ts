@@ -3,7 +3,7 @@ import { CLUSTER_RADIUS_PX, UNCLUSTERED_FROM_ZOOM } from '@wildfire-map/core/gri
 import { eastOf, worldPx, type XY } from '../camera/viewport';
 import type { MarkPoint } from './MarkPoints';
 
-/** A dot or a badge, at the mean position of its detections. */
+/** A dot or a badge. A badge stands where its detections are densest: their mean could be at sea, between two fires. */
 export interface Mark extends XY {
   count: number;
   high: number;
@@ -25,13 +25,9 @@ const markOf = (point: MarkPoint): Mark => ({
   points: [point],
 });
 
-function absorb(mark: Mark, other: Omit<Mark, 'points'>, points: readonly MarkPoint[]): void {
-  mark.count += other.count;
-  mark.high += other.high;
-  const share = other.count / mark.count;
-  mark.x += eastOf(mark.x, other.x) * share;
-  mark.x -= Math.floor(mark.x);
-  mark.y += (other.y - mark.y) * share;
+function absorb(mark: Mark, { count, high }: Mark | MarkPoint, points: readonly MarkPoint[]): void {
+  mark.count += count;
+  mark.high += high;
   for (const point of points) mark.points.push(point);
 }
 
@@ -42,8 +38,13 @@ function pool(points: readonly MarkPoint[], side: number): Mark[] {
   for (const point of points) {
     const key = Math.floor(point.y / side) * columns + Math.floor(point.x / side);
     const mark = squares.get(key);
-    if (mark) absorb(mark, point, [point]);
-    else squares.set(key, markOf(point));
+    if (mark) {
+      absorb(mark, point, [point]);
+      mark.x += ((point.x - mark.x) * point.count) / mark.count;
+      mark.y += ((point.y - mark.y) * point.count) / mark.count;
+    } else {
+      squares.set(key, markOf(point));
+    }
   }
   return [...squares.values()];
 }
@@ -77,9 +78,10 @@ function gather(marks: Mark[], radius: number): Mark[] {
     if (nearestSeed(mark)) others.push(mark);
     else seeds.set(key, [...(seeds.get(key) ?? []), mark]);
   }
-  // All are matched before any seed moves.
-  const homes = others.map(nearestSeed);
-  homes.forEach((home, index) => home && absorb(home, others[index], others[index].points));
+  for (const mark of others) {
+    const seed = nearestSeed(mark);
+    if (seed) absorb(seed, mark, mark.points);
+  }
   return [...seeds.values()].flat();
 }
 
@@ -93,11 +95,5 @@ export function clusterPoints(points: readonly MarkPoint[], level: number): Mark
     return [...points].sort((a, b) => order(a) - order(b) || a.high - b.high).map(markOf);
   }
   const radius = CLUSTER_RADIUS_PX / worldPx(level);
-  let marks = pool(points, radius / 4);
-  // Gathering moves marks to their mean positions, which can bring two within reach again.
-  for (let before = Infinity; marks.length < before;) {
-    before = marks.length;
-    marks = gather(marks, radius);
-  }
-  return marks;
+  return gather(pool(points, radius / 4), radius);
 }
