@@ -1,6 +1,6 @@
 import { setMaxListeners } from 'node:events';
 import { roundForWeather, type WeatherSnapshot } from '@wildfire-map/core/models/weatherSnapshot';
-import { DAY_MS, HOUR_MS, MINUTE_MS, toIso, TTL_MS } from '@wildfire-map/core/time';
+import { HOUR_MS, MINUTE_MS, toIso, TTL_MS } from '@wildfire-map/core/time';
 import { LRUCache } from 'lru-cache';
 import PQueue from 'p-queue';
 import type { Context } from '../feature';
@@ -16,6 +16,8 @@ export const MAX_WAITING_CALLS = 40;
 const NEAR_MS = 3 * HOUR_MS;
 /** Hours kept beyond the next call, in case it fails. The rest of a nine-day forecast would only take memory. */
 const SPARE_STEPS_MS = 8 * HOUR_MS;
+/** For a conditional request, or to bridge a failure. Then the point is forgotten. */
+const KEPT_AFTER_EXPIRY_MS = HOUR_MS;
 const RETRY_AFTER_FAILURE_MS = 15_000;
 const FIRST_PAUSE_MS = MINUTE_MS;
 const LONGEST_PAUSE_MS = 30 * MINUTE_MS;
@@ -35,7 +37,11 @@ interface Point {
 
 /** The weather by point. It is held in memory alone, because the points tell where users are looking. */
 export class Forecasts {
-  private readonly points = new LRUCache<string, Point>({ max: MAX_POINTS, ttl: DAY_MS, ttlAutopurge: true });
+  private readonly points = new LRUCache<string, Point>({
+    max: MAX_POINTS,
+    ttl: KEPT_AFTER_EXPIRY_MS,
+    ttlAutopurge: true,
+  });
   private readonly calls = new Map<string, Promise<Point>>();
   private readonly queue = new PQueue({ intervalCap: 1, interval: CALL_SPACING_MS });
   private readonly stopping = new AbortController();
@@ -81,7 +87,12 @@ export class Forecasts {
     if (refusal) return { ...known, problem: refusal, askAgainAt: 0 };
     call = this.queue
       .add(() => this.ask(lat, lon, known?.forecast), { throwOnTimeout: true })
-      .then((point) => (this.points.set(key, point), point))
+      .then((point) => {
+        this.points.set(key, point, {
+          ttl: Math.max(0, point.askAgainAt - this.context.clock()) + KEPT_AFTER_EXPIRY_MS,
+        });
+        return point;
+      })
       .finally(() => this.calls.delete(key));
     this.calls.set(key, call);
     return call;
