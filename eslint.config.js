@@ -5,7 +5,7 @@ import globals from 'globals';
 import typescript from 'typescript-eslint';
 
 export default defineConfig([
-  { ignores: ['**/dist', '**/.expo', 'mobile/generated', 'data', '**/test-results'] },
+  { ignores: ['**/dist', '**/.expo', 'mobile/generated', 'data', '**/test-results', 'scripts/basemap/cache'] },
   { files: ['mobile/**'], extends: [expo], settings: { 'import/ignore': ['node_modules'] } },
   {
     ignores: ['mobile/**'],

@@ -1,5 +1,4 @@
-import { mkdtempSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { EMBEDDED_BASE_MAP } from '@wildfire-map/core/baseMap';
 import { FETCHED_AT_HEADER } from '@wildfire-map/core/dataset';
@@ -7,6 +6,7 @@ import { cellAt, cellKey } from '@wildfire-map/core/grid';
 import { baseMapMetaSchema } from '@wildfire-map/core/models/baseMapMeta';
 import { hasSharedData, sharedData } from '@wildfire-map/testing/sharedData';
 import { startTestBackend } from '@wildfire-map/testing/startTestBackend';
+import { temporaryFolder } from '@wildfire-map/testing/temporaryFolder';
 import fc from 'fast-check';
 import sharp from 'sharp';
 import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
@@ -97,12 +97,7 @@ describe('the embedded base map', () => {
 });
 
 describe("an operator's files", () => {
-  const folder = mkdtempSync(join(tmpdir(), 'wildfire-map-tiles-'));
-  afterAll(() => rmSync(folder, { recursive: true }));
-  const saved = (name, bytes) => {
-    writeFileSync(join(folder, name), bytes);
-    return join(folder, name);
-  };
+  const saved = (name, bytes) => join(temporaryFolder({ [name]: bytes }), name);
 
   it('are served under ids of their own, beside the embedded ones', async () => {
     const backend = await start({ BASEMAP_FILE: MAP_FILE, IMAGERY_FILE });
@@ -128,10 +123,10 @@ describe("an operator's files", () => {
   });
 
   it.each([
-    ['BASEMAP_FILE', 'does not exist', () => join(folder, 'absent')],
+    ['BASEMAP_FILE', 'does not exist', () => join(temporaryFolder(), 'absent')],
     ['BASEMAP_FILE', 'is not a PMTiles', () => saved('page', '<html>Not found</html>')],
     ['BASEMAP_FILE', 'is not a PMTiles', () => saved('empty', '')],
-    ['BASEMAP_FILE', 'is not a PMTiles', () => folder],
+    ['BASEMAP_FILE', 'is not a PMTiles', () => temporaryFolder()],
     ['BASEMAP_FILE', 'does not hold vector', () => IMAGERY_FILE],
     ['IMAGERY_FILE', 'does not hold images', () => MAP_FILE],
     ['IMAGERY_FILE', 'is cut short', () => saved('half', readFileSync(IMAGERY_FILE).subarray(0, 50_000))],
