@@ -14,12 +14,24 @@ export const CLUSTER_COLORS = [
   { from: 1000, fill: '#F9772B', onFill: '#11181C' },
 ] as const;
 
-/** Purple, which neither detections nor danger use. A burn takes the first step whose `withinDays` its age fits. */
+/** Purple, which neither detections nor danger use, by age step from the newest. White reads on each `light`. */
 export const BURNED_COLORS = [
-  { withinDays: 7, light: '#6B1D7A', dark: '#E7A6F5' },
-  { withinDays: 30, light: '#8E5A9E', dark: '#B583C9' },
-  { withinDays: Infinity, light: '#857A8C', dark: '#94899C' },
+  { light: '#6A1282', dark: '#EBA8FA' },
+  { light: '#8A559E', dark: '#B98AD0' },
+  { light: '#766C82', dark: '#A297B0' },
 ] as const;
+
+export const LAND_COVER_COLORS = {
+  broadleaf: '#58A946',
+  conifer: '#1F7A5A',
+  mixedForest: '#3FB8A5',
+  scrub: '#A6A335',
+  transitional: '#B5D96B',
+  otherNatural: '#B9824F',
+  farmland: '#EBC34F',
+  builtUp: '#C4587A',
+  other: '#8C939A',
+} as const;
 
 /** The ring round the selected item, and the outline of its incident. */
 export const SELECTION_COLORS = { light: '#0A7EA4', dark: '#FFFFFF' } as const;

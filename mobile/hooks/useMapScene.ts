@@ -1,3 +1,4 @@
+import { dayAt } from '@wildfire-map/core/burned/recency';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SIZE, SPACE } from '@/constants/theme';
@@ -5,6 +6,7 @@ import type { Scene } from '@/map-page/bridge/scene';
 import { apiAddress } from '@/services/apiAddress';
 import { useBaseMap } from './useBaseMap';
 import { useBottomInset } from './useBottomInset';
+import { useBurnedAreas } from './useBurnedAreas';
 import type { Detections } from './useDetections';
 import { useLanguage } from './useLanguage';
 import { useMapStore } from './useMapStore';
@@ -21,6 +23,7 @@ export function useMapScene({ pieces, inView, hours, failure }: Detections, top:
   const safe = useSafeAreaInsets();
   const tabBar = useBottomInset();
   const now = useNow();
+  const burned = useBurnedAreas();
   const language = useLanguage();
   const baseMap = useBaseMap();
   const reducedMotion = useReducedMotion();
@@ -34,6 +37,9 @@ export function useMapScene({ pieces, inView, hours, failure }: Detections, top:
   return {
     look: { backendUrl: apiAddress(), style, theme: scheme, language, basemap: baseMap },
     detections: { pieces, withoutLowConfidence: inView.trimmed, now, windowHours: hours },
+    burned: burned.shown
+      ? { pieces: burned.pieces, today: dayAt(now), selectedId: sheet?.kind === 'burned' ? sheet.burn.id : null }
+      : null,
     selection: selected ? { id: selected.id, lat: selected.lat, lon: selected.lon } : null,
     incident: highlight?.outline ?? null,
     user: user ?? null,

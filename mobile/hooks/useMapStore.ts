@@ -1,3 +1,4 @@
+import type { MapBurn } from '@wildfire-map/core/cells/burnedPiece';
 import type { Bbox, LatLon } from '@wildfire-map/core/geo';
 import type { MapDetection } from '@wildfire-map/core/models/detection';
 import type { Incident } from '@wildfire-map/core/models/incident';
@@ -11,6 +12,12 @@ import { onErased } from '@/services/local/onErased';
 export type MapSheet =
   | { kind: 'detection'; detection: MapDetection; /** Closing goes back to it. */ from?: MapSheet }
   | { kind: 'cluster'; detections: MapDetection[]; box: Bbox }
+  | {
+      kind: 'burned';
+      burn: MapBurn;
+      /** Kept in sight, until the whole is fitted. */ at: LatLon | null;
+      from?: MapSheet;
+    }
   | { kind: 'menu' }
   | { kind: 'sources' }
   | { kind: 'locationHelp'; blocked: boolean };

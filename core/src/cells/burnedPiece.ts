@@ -16,6 +16,8 @@ export interface MapBurn extends LatLon {
 }
 
 export interface BurnGroup extends LatLon {
+  /** Names it for as long as its cell is on the map. */
+  id: string;
   count: number;
   newestDate: string;
   areaHa: number;
@@ -66,6 +68,7 @@ function locatorOf({ z, x, y }: CellId) {
       ...place(packed, Math.max(packed.span, 1) / 2),
     }),
     group: (packed: PackedGroup): BurnGroup => ({
+      id: [z, x, y, packed.x, packed.y].join('/'),
       count: packed.count,
       newestDate: dateOfDay(packed.day),
       areaHa: packed.areaHa,

@@ -1,6 +1,7 @@
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
+import { tapBurn } from '@/components/burned/burnActions';
 import { MapCanvas, type MapCanvasHandle } from '@/components/map/MapCanvas';
 import type { Detections } from '@/hooks/useDetections';
 import { useMapScene } from '@/hooks/useMapScene';
@@ -39,9 +40,10 @@ export function DetectionMap({ initialCamera, detections, top }: DetectionMapPro
   const hasError = useMapStore((state) => state.mapError !== null);
   const settledView = useMapStore(({ view }) => (view?.settled ? view : null));
   // Once its incident has been fitted, the camera is left alone.
-  const selected = useMapStore(({ sheet, highlight }) =>
-    sheet?.kind === 'detection' && sheet.detection !== highlight?.detection ? sheet.detection : null,
-  );
+  const selected = useMapStore(({ sheet, highlight }) => {
+    if (sheet?.kind === 'burned') return sheet.at;
+    return sheet?.kind === 'detection' && sheet.detection !== highlight?.detection ? sheet.detection : null;
+  });
 
   useEffect(() => {
     if (!request) return;
@@ -66,6 +68,7 @@ export function DetectionMap({ initialCamera, detections, top }: DetectionMapPro
         onCamera={(view) => useMapStore.setState({ view })}
         onDetectionTap={(detection) => openSheet({ kind: 'detection', detection })}
         onListTap={(members, box) => openSheet({ kind: 'cluster', detections: members, box })}
+        onOverlayTap={(tap) => tapBurn(scene.burned?.pieces ?? [], tap)}
         onEmptyTap={dismiss}
         onError={handleError}
       />

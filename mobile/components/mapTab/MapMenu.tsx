@@ -1,5 +1,6 @@
 import { baseMapCredit } from '@wildfire-map/core/baseMap';
 import { useTranslation } from 'react-i18next';
+import { BurnedLayerSwitch } from '@/components/burned/BurnedLayerSwitch';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
@@ -24,6 +25,7 @@ export function MapMenu() {
         value={mapStyle}
         onChange={(value) => void setPreferences({ mapStyle: value })}
       />
+      <BurnedLayerSwitch />
       <MenuSection title={t('map.legend.title')}>
         <DetectionLegend />
       </MenuSection>

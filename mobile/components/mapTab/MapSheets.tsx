@@ -1,4 +1,6 @@
 import { StyleSheet, View } from 'react-native';
+import { BurnedAreaLink } from '@/components/burned/BurnedAreaLink';
+import { BurnedSheet } from '@/components/burned/BurnedSheet';
 import { DetectionSheet } from '@/components/detail/DetectionSheet';
 import { closeSheet, openSheet, reportCovered, showIncident, useMapStore, type MapSheet } from '@/hooks/useMapStore';
 import { ClusterSheet } from './ClusterSheet';
@@ -9,6 +11,7 @@ import { STACKING } from './stacking';
 
 function OpenSheet({ sheet }: { sheet: MapSheet }) {
   const userPosition = useMapStore((state) => state.positions.at(0));
+  const goBack = () => ('from' in sheet && sheet.from ? openSheet(sheet.from) : closeSheet());
   switch (sheet.kind) {
     case 'detection':
       return (
@@ -16,11 +19,14 @@ function OpenSheet({ sheet }: { sheet: MapSheet }) {
           key={sheet.detection.id}
           detection={sheet.detection}
           userPosition={userPosition}
-          onClose={() => (sheet.from ? openSheet(sheet.from) : closeSheet())}
+          extra={<BurnedAreaLink at={sheet.detection} from={sheet} />}
+          onClose={goBack}
           onShowIncident={(incident) => showIncident(incident, sheet.detection)}
           onHeightChange={reportCovered}
         />
       );
+    case 'burned':
+      return <BurnedSheet key={sheet.burn.id} burn={sheet.burn} onClose={goBack} onHeightChange={reportCovered} />;
     case 'cluster':
       return <ClusterSheet key={sheet.box.join()} cluster={sheet} />;
     case 'menu':

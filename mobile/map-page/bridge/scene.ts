@@ -1,6 +1,7 @@
 import type { BaseMap } from '@wildfire-map/core/baseMap';
 import type { Piece } from '@wildfire-map/core/cells/piece';
 import type { LatLon } from '@wildfire-map/core/geo';
+import type { BurnedCell } from '@wildfire-map/core/models/burnedCell';
 import type { DetectionCell } from '@wildfire-map/core/models/detectionCell';
 import type { WindowHours } from '@wildfire-map/core/time';
 
@@ -21,6 +22,13 @@ export interface DetectionScene {
   windowHours: WindowHours;
 }
 
+export interface BurnedScene {
+  pieces: readonly Piece<BurnedCell>[];
+  /** Days since the epoch. Burns are shaded by their age on this day. */
+  today: number;
+  selectedId: string | null;
+}
+
 /** The pixels along each edge that bars and sheets cover. The camera aims at what is left. */
 export interface Insets {
   top: number;
@@ -38,6 +46,8 @@ export type Ring = readonly (readonly [lon: number, lat: number])[];
 export interface Scene {
   look: Look;
   detections: DetectionScene;
+  /** Null while the layer is off. */
+  burned?: BurnedScene | null;
   selection: (LatLon & { id: string }) | null;
   /** The outline of the highlighted incident. */
   incident: Ring | null;

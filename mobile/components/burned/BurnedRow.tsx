@@ -1,0 +1,35 @@
+import type { BurnGroup, MapBurn } from '@wildfire-map/core/cells/burnedPiece';
+import { useTranslation } from 'react-i18next';
+import { ListRow } from '@/components/ui/ListRow';
+import { useBurnWords } from '@/hooks/useBurnWords';
+import { useFormat } from '@/hooks/useFormat';
+import { usePlaceName } from '@/hooks/usePlaceName';
+import { chooseBurn } from './burnActions';
+
+/** One burned area, or a group of small ones that a tap zooms in on. */
+export function BurnedRow({ row }: { row: MapBurn | BurnGroup }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const words = useBurnWords();
+  const { country, position } = usePlaceName(row, 1);
+  const isGroup = 'count' in row;
+  const size = words.size(row.areaHa);
+  const when = isGroup ? t('burned.list.group', { number: format.number(row.count) }) : format.date(row.burnDate);
+  const subtitle = [when, country, position].filter(Boolean).join(' · ');
+  const title = isGroup ? t('burned.list.inAll', { size }) : size;
+  return (
+    <ListRow
+      testID="burned-row"
+      title={title}
+      subtitle={subtitle}
+      square={
+        isGroup
+          ? { ...words.square(row.newestDate), text: format.number(row.count) }
+          : { ...words.square(row.burnDate), icon: 'draw-polygon' }
+      }
+      aria-label={`${title}, ${subtitle}`}
+      accessibilityHint={isGroup ? t('map.list.zoomIn') : undefined}
+      onPress={() => chooseBurn(row)}
+    />
+  );
+}
