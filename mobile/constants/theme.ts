@@ -10,7 +10,7 @@ const light = {
   hairline: '#F0F1F3',
   /** A hairline that shows on a card. */
   divider: '#B3B4B559',
-  glass: '#FFFFFFEB',
+  glass: '#FFFFFFFC',
   scrim: '#00000073',
   text: '#11181C',
   muted: '#596167',
@@ -34,7 +34,7 @@ const dark: Colors = {
   pressed: '#88888850',
   hairline: '#202325',
   divider: '#88888840',
-  glass: '#1B1E1FEB',
+  glass: '#1B1E1FFC',
   scrim: '#000000A6',
   text: '#ECEDEE',
   muted: '#A9AFB4',
