@@ -96,12 +96,11 @@ test('the sheet drags up and away, and leaves the dot and the incident in sight'
   await expect(sheet).toBeHidden();
 });
 
-test('after locating, it says how far the heat is', async ({ page, context, openSheet }) => {
+test('after locating, it says how far the heat is', async ({ context, openSheet }) => {
   await context.grantPermissions(['geolocation']);
   await context.setGeolocation({ latitude: 38.66, longitude: -9.08 });
   const sheet = await openSheet();
-  await expect(sheet).toContainText('locate button');
-  await page.getByRole('button', { name: 'Locate me' }).tap();
+  await sheet.getByRole('button', { name: 'How far is it from me?' }).tap();
   await expect(sheet).toContainText('7.6 km north-west of you');
 });
 

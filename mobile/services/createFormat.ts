@@ -69,7 +69,7 @@ export function createFormat(language: Language, units: Units) {
     dimensions: (widthKm: number, heightKm: number): string => {
       const perUnit = metric ? 1 : KM_PER_MILE;
       const decimals = Math.max(widthKm, heightKm) < perUnit ? 2 : 1;
-      return `${number(widthKm / perUnit, decimals)} × ${measure(heightKm / perUnit, metric ? 'km' : 'mi', decimals)}`;
+      return `${number(widthKm / perUnit, decimals)}\u00a0×\u00a0${measure(heightKm / perUnit, metric ? 'km' : 'mi', decimals)}`;
     },
     percent: (value: number, maxDecimals = 0): string =>
       language === 'fr' ? measure(value, '%', maxDecimals) : `${number(value, maxDecimals)}%`,

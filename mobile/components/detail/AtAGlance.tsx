@@ -1,20 +1,25 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { bearingDeg, compassPoint } from '@wildfire-map/core/compass';
 import { distanceKm, type LatLon } from '@wildfire-map/core/geo';
 import { incidentTrend, isDownwind, type IncidentTrend } from '@wildfire-map/core/incidentSummary';
 import type { Incident } from '@wildfire-map/core/models/incident';
 import type { WeatherSnapshot } from '@wildfire-map/core/models/weatherSnapshot';
 import { Card } from '@/components/ui/Card';
-import type { IconName } from '@/components/ui/Icon';
+import { Icon, type IconName } from '@/components/ui/Icon';
 import { IconLine } from '@/components/ui/IconLine';
+import { Touchable } from '@/components/ui/Touchable';
 import type { Cached } from '@/hooks/useCachedQuery';
 import { useFormat } from '@/hooks/useFormat';
 import { useIsLive } from '@/hooks/useIsLive';
+import { useTheme } from '@/hooks/useTheme';
 import { WindArrow } from './WindArrow';
 
 interface AtAGlanceProps {
   position: LatLon;
   userPosition?: LatLon | null;
+  onLocate?: () => void;
+  isLocating?: boolean;
   incident: Cached<Incident>;
   weather: Cached<WeatherSnapshot>;
   now: number;
@@ -29,13 +34,26 @@ const TREND_ICONS: Record<IncidentTrend, IconName> = {
   unknown: 'circle-question',
 };
 
-function Distance({ position, userPosition }: AtAGlanceProps) {
+function Distance({ position, userPosition, onLocate, isLocating }: AtAGlanceProps) {
   const { t } = useTranslation();
   const format = useFormat();
-  if (!userPosition) return <IconLine quiet icon="location-crosshairs" title={t('detail.glance.locate')} />;
+  const { colors } = useTheme();
+  if (!userPosition) {
+    return (
+      onLocate && (
+        <Touchable aria-busy={isLocating} onPress={onLocate} style={styles.locate}>
+          <IconLine
+            color="link"
+            icon={<Icon name="location-arrow" color={colors.link} />}
+            title={t(isLocating ? 'detail.glance.locating' : 'detail.glance.locate')}
+          />
+        </Touchable>
+      )
+    );
+  }
   const distance = format.distance(distanceKm(userPosition.lat, userPosition.lon, position.lat, position.lon));
   const direction = t(`detail.glance.towards.${compassPoint(bearingDeg(userPosition, position))}`);
-  return <IconLine icon="location-crosshairs" title={t('detail.glance.distance', { distance, direction })} />;
+  return <IconLine icon="location-arrow" title={t('detail.glance.distance', { distance, direction })} />;
 }
 
 function Trend({ incident: { data, state } }: AtAGlanceProps) {
@@ -86,10 +104,12 @@ function Wind({ position, userPosition, weather: { data, state }, now }: AtAGlan
 export function AtAGlance(props: AtAGlanceProps) {
   return (
     <Card testID="at-a-glance">
-      {props.userPosition && <Distance {...props} />}
+      <Distance {...props} />
       <Trend {...props} />
       <Wind {...props} />
-      {!props.userPosition && <Distance {...props} />}
     </Card>
   );
 }
+
+// The target reaches into the gaps around it, so that the line is no taller than the distance that replaces it.
+const styles = StyleSheet.create({ locate: { justifyContent: 'center', marginVertical: -10, paddingVertical: 10 } });

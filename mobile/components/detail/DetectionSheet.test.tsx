@@ -99,6 +99,14 @@ test('says how far it is, and warns only when the wind blows towards the user', 
   expect(screen.queryByText(/Blowing/)).toBeNull();
 });
 
+test('asks for the position only on a tap', async () => {
+  const onLocate = jest.fn();
+  await open({ onLocate });
+  expect(onLocate).not.toHaveBeenCalled();
+  fireEvent.press(screen.getByRole('button', { name: 'How far is it from me?' }));
+  expect(onLocate).toHaveBeenCalledTimes(1);
+});
+
 test('follows imperial units', async () => {
   usePreferences.setState({ units: 'imperial' });
   await open({ userPosition: { lat: 38.81, lon: -9.14 } });

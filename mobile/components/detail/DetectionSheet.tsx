@@ -28,18 +28,15 @@ interface DetectionSheetProps {
   onShowIncident: (incident: Incident) => void;
   onHeightChange?: SheetProps['onHeightChange'];
   userPosition?: LatLon | null;
-  /** Goes under the summary, such as a link to the burned area around the detection. */
+  /** Offered in place of the distance, since the sheet covers the map's own button. */
+  onLocate?: () => void;
+  isLocating?: boolean;
+  /** Goes under the observation, such as a link to the burned area around the detection. */
   extra?: ReactNode;
 }
 
-export function DetectionSheet({
-  detection,
-  onClose,
-  onShowIncident,
-  onHeightChange,
-  userPosition,
-  extra,
-}: DetectionSheetProps) {
+export function DetectionSheet(props: DetectionSheetProps) {
+  const { detection, onClose, onShowIncident, onHeightChange, extra, ...locating } = props;
   const { t } = useTranslation();
   const format = useFormat();
   const now = useNow();
@@ -62,7 +59,6 @@ export function DetectionSheet({
       ref={sheet}
       testID="detection-sheet"
       title={title}
-      contentKey={detection.id}
       peek={0.55}
       onClose={onClose}
       onHeightChange={onHeightChange}
@@ -75,7 +71,7 @@ export function DetectionSheet({
       }
       footer={<DisclaimerLine />}
     >
-      <AtAGlance position={detection} userPosition={userPosition} incident={incident} weather={weather} now={now} />
+      <AtAGlance position={detection} {...locating} incident={incident} weather={weather} now={now} />
       <Observation detection={detection} />
       {incident.data && <PersistentHeat heatDays={incident.data.heatDays} />}
       {extra}

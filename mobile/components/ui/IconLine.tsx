@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SPACE } from '@/constants/theme';
+import { SPACE, type ColorName } from '@/constants/theme';
 import { useLargeText } from '@/hooks/useLargeText';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -9,18 +9,19 @@ interface IconLineProps {
   icon: IconName | ReactElement;
   title: string;
   note?: string;
+  color?: ColorName;
   /** For a line that only says what is not known. */
   quiet?: boolean;
 }
 
 /** A statement beside its icon. */
-export function IconLine({ icon, title, note, quiet }: IconLineProps) {
+export function IconLine({ icon, title, note, color = 'text', quiet }: IconLineProps) {
   const largeText = useLargeText();
   return (
     <View accessible style={styles.line}>
       {!largeText && <View style={styles.icon}>{typeof icon === 'string' ? <Icon name={icon} /> : icon}</View>}
       <View style={styles.texts}>
-        <Text variant={quiet ? 'secondary' : 'strong'} color={quiet ? 'muted' : 'text'}>
+        <Text variant={quiet ? 'secondary' : 'strong'} color={quiet ? 'muted' : color}>
           {title}
         </Text>
         {note !== undefined && (

@@ -5,6 +5,8 @@ import { DatasetLabel } from '@/components/DatasetLabel';
 import { SIZE, SPACE } from '@/constants/theme';
 import { themedStyles } from '@/hooks/themedStyles';
 import { useBottomInset } from '@/hooks/useBottomInset';
+import { useIsLive } from '@/hooks/useIsLive';
+import { useLargeText } from '@/hooks/useLargeText';
 
 interface ScreenProps {
   /** False for a screen that holds its own list, which then pads its end with `useBottomInset`. */
@@ -17,17 +19,23 @@ export function Screen({ scroll = true, children }: ScreenProps) {
   const styles = useStyles();
   const { left, right } = useSafeAreaInsets();
   const bottom = useBottomInset();
+  const largeText = useLargeText();
+  const label = !useIsLive() && (
+    <View style={styles.dataset}>
+      <DatasetLabel />
+    </View>
+  );
+  const pinLabel = !(scroll && largeText);
   return (
     <View style={[styles.screen, { paddingLeft: left, paddingRight: right }]}>
-      <View style={styles.dataset}>
-        <DatasetLabel />
-      </View>
+      {pinLabel && label}
       {scroll ? (
         <ScrollView
           automaticallyAdjustKeyboardInsets
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, styles.padded, { paddingBottom: bottom + SPACE.xl }]}
         >
+          {!pinLabel && label}
           {children}
         </ScrollView>
       ) : (
@@ -39,7 +47,7 @@ export function Screen({ scroll = true, children }: ScreenProps) {
 
 const useStyles = themedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  dataset: { alignSelf: 'center', maxWidth: '100%' },
+  dataset: { alignSelf: 'center', maxWidth: '100%', paddingBottom: SPACE.xs },
   content: { flexGrow: 1, width: '100%', maxWidth: SIZE.content, alignSelf: 'center' },
   padded: { gap: SPACE.xl, padding: SPACE.lg },
 }));

@@ -31,8 +31,6 @@ export interface SheetProps {
   peek?: number;
   /** How much of its parent the sheet covers, from the bottom and, as a side panel, from the left. Zeros once it is gone. */
   onHeightChange?: (bottom: number, left: number) => void;
-  /** When it changes, the body starts again from its top. */
-  contentKey?: string;
   testID?: string;
 }
 

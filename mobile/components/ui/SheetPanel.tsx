@@ -46,6 +46,7 @@ export function SheetPanel(props: SheetPanelProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [height, setHeight] = useState(0);
+  const [scrolled, setScrolled] = useState(false);
   const drag = useSheetDrag({ peekHeight, fullHeight, height, fitContent: scroll, enabled: !wide, onClose });
   const scroller = useRef<ScrollView>(null);
   const headerRef = useFocusOnOpen();
@@ -70,6 +71,12 @@ export function SheetPanel(props: SheetPanelProps) {
     },
   }));
 
+  function followScroll(pastTop: boolean): void {
+    // Whoever scrolls wants to read on, so the sheet makes room.
+    if (pastTop && !scrolled) drag.setExpanded(true);
+    setScrolled(pastTop);
+  }
+
   const resizable = peekHeight < fullHeight && (drag.expanded || height >= peekHeight - 1);
   const pinned = !(cramped && scroll);
   const heading = (
@@ -91,7 +98,11 @@ export function SheetPanel(props: SheetPanelProps) {
       style={[styles.panel, wide ? styles.floating : modal && { paddingBottom: insets.bottom }, drag.style]}
     >
       <GestureDetector gesture={drag.gesture}>
-        <View collapsable={false} testID="sheet-handle" style={styles.top}>
+        <View
+          collapsable={false}
+          testID="sheet-handle"
+          style={[styles.top, !pinned && styles.slim, scrolled && styles.ruled]}
+        >
           {onClose && !wide && <View style={styles.grabber} />}
           <View style={styles.headerSlot}>{pinned && heading}</View>
           {resizable && !header && (
@@ -106,12 +117,11 @@ export function SheetPanel(props: SheetPanelProps) {
       </GestureDetector>
       {scroll ? (
         <ScrollView
-          key={props.contentKey}
           ref={scroller}
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           scrollEventThrottle={100}
-          onScroll={(event) => event.nativeEvent.contentOffset.y > 0 && drag.setExpanded(true)}
+          onScroll={(event) => followScroll(event.nativeEvent.contentOffset.y > 0)}
           style={styles.scroller}
           contentContainerStyle={styles.body}
         >
@@ -143,7 +153,11 @@ const useStyles = themedStyles((colors) => ({
     paddingBottom: SPACE.sm,
     paddingLeft: SPACE.lg,
     paddingRight: SPACE.xs,
+    borderBottomWidth: 1,
+    borderBottomColor: 'transparent',
   },
+  slim: { minHeight: SPACE.md, paddingTop: 0, paddingBottom: 0 },
+  ruled: { borderBottomColor: colors.divider },
   grabber: {
     position: 'absolute',
     top: 6,
