@@ -37,11 +37,18 @@ function install() {
   process.exit(1);
 }
 
+/** npm passes a signal only to the shell that it started, and some shells die without passing it on. */
+function stopWithParent() {
+  const parent = process.ppid;
+  setInterval(() => process.ppid === parent || process.kill(process.pid, 'SIGTERM'), 200).unref();
+}
+
 // npm runs `prepare` to pack, to install from a git URL, and after a plain install here, which needs nothing built.
 const { npm_command: command, npm_config_local_prefix: prefix = root } = process.env;
 if (task === 'prepare' && !['pack', 'publish'].includes(command) && join(prefix, '/') === root) process.exit(0);
 
 checkNode();
+if (command) stopWithParent();
 if (!isInstalled()) install();
 (await import('tsx/esm/api')).register();
 await import(`./tasks/${task === 'prepare' ? 'build' : task}.ts`);
