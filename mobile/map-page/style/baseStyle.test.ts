@@ -56,7 +56,8 @@ describe('baseStyle', () => {
   it("asks for an operator's tiles by their id, to their depth", () => {
     expect(styleOf({ mapStyle: 'hybrid', baseMap: OPERATORS }).sources).toMatchObject({
       'base-map': { tiles: [`${BACKEND}/basemap/map/a1/{z}/{x}/{y}`], maxzoom: 15 },
-      imagery: { tiles: [`${BACKEND}/basemap/imagery/b2/{z}/{x}/{y}`], maxzoom: 13, tileSize: 256 },
+      imagery: { tiles: [`${BACKEND}/basemap/imagery/embedded/{z}/{x}/{y}`] },
+      'sharp-imagery': { tiles: [`${BACKEND}/basemap/imagery/b2/{z}/{x}/{y}`], maxzoom: 13, tileSize: 256 },
     });
   });
 

@@ -1,4 +1,5 @@
 import { EMBEDDED_BASE_MAP, type BaseMap } from '@wildfire-map/core/baseMap';
+import type { TileSet } from '@wildfire-map/core/models/baseMapMeta';
 import type { LayerSpecification, StyleSpecification } from 'maplibre-gl';
 import { TILES } from './expressions';
 import { groundLayers, outlineLayers, shoreLayers } from './groundLayers';
@@ -9,8 +10,6 @@ import { outlineSources } from './outlineSources';
 
 /** Layers added before this one lie over the ground, and under roads, rivers, borders and labels. */
 export const OVERLAYS_BEFORE_LAYER = 'references';
-
-const IMAGERY = 'imagery';
 
 export interface BaseStyleOptions {
   backendUrl: string;
@@ -33,12 +32,17 @@ export function baseStyle({ backendUrl, mapStyle, theme, language, baseMap }: Ba
   if (mapStyle === 'standard') {
     ground.push(...groundLayers(colors));
   } else {
-    const tiles = [`${backendUrl}/basemap/imagery/${imagery.id}/{z}/{x}/{y}`];
-    sources[IMAGERY] = { type: 'raster', tiles, maxzoom: imagery.maxZoom, tileSize: imagery.tileSize };
     // Dimmed a little, so that fire colours stand out over desert.
     const paint = { 'raster-brightness-max': theme === 'dark' ? 0.7 : 0.9, 'raster-saturation': -0.15 };
-    ground.push({ id: IMAGERY, type: 'raster', source: IMAGERY, paint });
-    if (imagery.id === EMBEDDED_BASE_MAP.imagery.id) ground.push(...shoreLayers(colors));
+    const addImagery = (source: string, { id, maxZoom, tileSize }: TileSet): void => {
+      const tiles = [`${backendUrl}/basemap/imagery/${id}/{z}/{x}/{y}`];
+      sources[source] = { type: 'raster', tiles, maxzoom: maxZoom, tileSize };
+      ground.push({ id: source, type: 'raster', source, paint });
+    };
+    addImagery('imagery', EMBEDDED_BASE_MAP.imagery);
+    ground.push(...shoreLayers(colors));
+    // On top, because it may cover only a region.
+    if (imagery.id !== EMBEDDED_BASE_MAP.imagery.id) addImagery('sharp-imagery', imagery);
   }
 
   const mainOnly = mapStyle === 'satellite';
