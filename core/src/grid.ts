@@ -32,7 +32,7 @@ export const xToLon = (x: number): number => (x - 0.5) * 360;
 export const yToLat = (y: number): number => Math.atan(Math.sinh(Math.PI * (1 - 2 * y))) / RADIANS_PER_DEGREE;
 
 /** The column or row, at zoom `z`, of a world coordinate. */
-export const tileIndex = (unit: number, z: number): number => clamp(Math.floor(unit * 2 ** z), 0, 2 ** z - 1);
+export const tileIndex = (unit: number, z: number): number => clamp(Math.floor(unit * (1 << z)), 0, (1 << z) - 1);
 
 export const cellAt = (lat: number, lon: number, z: number): CellId => ({
   z,

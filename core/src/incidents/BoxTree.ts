@@ -115,16 +115,24 @@ export class BoxTree {
     }
     const { nodes, points, used: node } = this;
     this.used += NODE_LENGTH;
-    for (let axis = 0; axis < AXES; axis++) {
+    // Two axes to a pass halves the trips through memory, which is most of the cost of grouping.
+    for (let axis = 0; axis < AXES; axis += 2) {
       let low = Infinity;
       let high = -Infinity;
+      let nextLow = Infinity;
+      let nextHigh = -Infinity;
       for (let at = start * AXES + axis; at < end * AXES; at += AXES) {
         const value = points[at];
+        const next = points[at + 1];
         if (value < low) low = value;
         if (value > high) high = value;
+        if (next < nextLow) nextLow = next;
+        if (next > nextHigh) nextHigh = next;
       }
       nodes[node + axis] = low;
       nodes[node + HIGH + axis] = high;
+      nodes[node + axis + 1] = nextLow;
+      nodes[node + HIGH + axis + 1] = nextHigh;
     }
     nodes[node + START] = start;
     nodes[node + END] = end;

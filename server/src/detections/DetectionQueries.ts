@@ -2,6 +2,7 @@ import type { Bbox } from '@wildfire-map/core/geo';
 import { LINK_MINUTES } from '@wildfire-map/core/incidents/groupIncidents';
 import { INCIDENT_HISTORY_DAYS, type Incident } from '@wildfire-map/core/models/incident';
 import { DAY_MS, toMinute, windowMinutes, type WindowHours } from '@wildfire-map/core/time';
+import { collectGarbage } from '../collectGarbage';
 import { prepareJson, type PreparedReply } from '../http/preparedReply';
 import type { IncidentStore } from '../store/IncidentStore';
 import { historySpan } from './detectionLookup';
@@ -29,6 +30,7 @@ export class DetectionQueries {
   load(snapshot: Snapshot): void {
     this.snapshot = snapshot;
     this.incidents = undefined;
+    collectGarbage();
   }
 
   list(hours: WindowHours, box: Bbox, now: number, records: readonly SourceRecord[]): PreparedReply {
@@ -38,7 +40,9 @@ export class DetectionQueries {
 
   prepareIncidents(now: number): void {
     this.incidentsAt(now, REGROUP_MINUTES);
-    if (!this.anchorsStored) this.store.save(this.anchors);
+    if (this.anchorsStored) return;
+    collectGarbage();
+    this.store.save(this.anchors);
     this.anchorsStored = true;
   }
 

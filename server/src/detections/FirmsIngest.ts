@@ -2,6 +2,7 @@ import { hash } from 'node:crypto';
 import type { Source } from '@wildfire-map/core/satellites';
 import { DAY_MS, HOUR_MS, MINUTE_MS, toIsoDate, toMinute } from '@wildfire-map/core/time';
 import { transfer } from 'comlink';
+import { collectGarbage } from '../collectGarbage';
 import type { Config } from '../config';
 import { askProvider, ProviderError, type ProviderReply } from '../providers/askProvider';
 import { areaPath, bulkPath, DAYS_BEFORE_TODAY, MAX_AREA_DAYS, type BulkFile } from '../providers/firms/firmsPaths';
@@ -61,6 +62,7 @@ export class FirmsIngest {
     record.lastReply = { file, lastModified: reply.headers.get('last-modified'), digest };
     if (digest === known?.digest) return this.save(record, now);
 
+    collectGarbage();
     const { rows, skipped } = readFirmsCsv(reply.body.toString(), source);
     this.save({ ...record, skipped, newestObservation: newestOf(before, rows, now) }, now, { rows, span });
   }
@@ -79,6 +81,7 @@ export class FirmsIngest {
       while (days < MAX_AREA_DAYS && isMissing(day + days)) days++;
       if (!days) continue;
       const reply = await this.ask(areaPath(key, source, days, toIsoDate(day * DAY_MS)));
+      collectGarbage();
       const { rows } = readFirmsCsv(reply.body.toString(), source);
       const span = spanOfDays(day, days);
       const newestObservation = newestOf(record, rows, now);
@@ -91,7 +94,9 @@ export class FirmsIngest {
   publish(): Publication {
     const records = this.store.records();
     if (!this.changed) return { records, snapshots: null };
+    collectGarbage();
     const snapshot = buildSnapshot(this.store.allRows());
+    collectGarbage();
     const snapshots: [Snapshot, Snapshot] = [snapshot, copySnapshot(snapshot)];
     this.changed = false;
     return transfer({ records, snapshots }, snapshots.flatMap(buffersOf));

@@ -1,5 +1,5 @@
 import { hash } from 'node:crypto';
-import { gunzipSync, gzipSync } from 'node:zlib';
+import { createGunzip, gunzipSync, gzipSync } from 'node:zlib';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 
 /** A body that is compressed and hashed once, then sent many times. */
@@ -19,6 +19,9 @@ export const JSON_TYPE = 'application/json; charset=utf-8';
 export const prepareJson = (value: unknown): PreparedReply =>
   prepareBytes(gzipSync(JSON.stringify(value), { level: 4 }), JSON_TYPE, true);
 
+/** Unpacking a larger body in one go would hold up other requests, and fill memory for slow readers. */
+const STREAM_FROM_BYTES = 32_768;
+
 /** Sends it with the headers that let any HTTP cache keep it for `maxAgeSeconds`. */
 export function sendPrepared(
   request: FastifyRequest,
@@ -32,5 +35,6 @@ export function sendPrepared(
   reply.header('content-type', type);
   if (!gzipped) reply.send(body);
   else if (request.headers['accept-encoding']?.includes('gzip')) reply.header('content-encoding', 'gzip').send(body);
-  else reply.send(gunzipSync(body));
+  else if (body.length < STREAM_FROM_BYTES) reply.send(gunzipSync(body));
+  else reply.send(createGunzip().end(body));
 }

@@ -25,7 +25,8 @@ const OPTIONAL = ['frp', 'scan', 'track', 'version'] as const;
 type Column = (typeof REQUIRED | typeof OPTIONAL)[number];
 
 const HEADER_WITHIN_CHARS = 16_384;
-const CHUNK_CHARS = 256 * 1024;
+const CHUNK_CHARS = 32_768;
+const MAX_ROW_CHARS = 32_768;
 /** No readable row is shorter, which bounds how many a file can hold. */
 const MIN_ROW_CHARS = 18;
 
@@ -44,15 +45,18 @@ function findHeader(text: string) {
     const repeated = columns.find((column) => names.lastIndexOf(lettersOf(column)) !== placeOf(column));
     if (repeated) throw new ProviderError(`the table's header has ${repeated} twice`);
     const at = Object.fromEntries(columns.map((column) => [column, placeOf(column)])) as Record<Column, number>;
-    return { at, width: names.findLastIndex(Boolean) + 1, delimiter: meta.delimiter, end: index + line.length };
+    const width = { named: names.findLastIndex(Boolean) + 1, all: names.length };
+    return { at, width, delimiter: meta.delimiter, end: index + line.length };
   }
   throw new ProviderError('the text is not a FIRMS table in UTF-8: it has no header with latitude and longitude');
 }
 
-const hundredths = (fields: string[], place: number): number =>
-  place < 0 ? NaN : Math.round(readNumber(fields[place]) * 100);
+const hundredths = (text: string): number => Math.round(readNumber(text) * 100);
 
-const pixelSize = (size: number): number => (size > 0 && size <= 0xffff ? size : 0);
+function readPixelSize(text: string): number {
+  const size = hundredths(text);
+  return size > 0 && size <= 0xffff ? size : 0;
+}
 
 /** Writes a row's fields to `rows`, or gives the first column that cannot be read. */
 function rowWriter(text: string, at: Record<Column, number>, rows: DetectionRows, source: Source | undefined) {
@@ -61,6 +65,7 @@ function rowWriter(text: string, at: Record<Column, number>, rows: DetectionRows
   const satelliteOf = remembering(readSatellite);
   const nightOf = remembering(readNight);
   const provisional = remembering(readProvisional);
+  const pixelSize = remembering(readPixelSize);
   const confidenceOf = SATELLITES.map(({ instrument }) =>
     remembering((value) => readConfidence(instrument, value) ?? NaN),
   );
@@ -79,7 +84,7 @@ function rowWriter(text: string, at: Record<Column, number>, rows: DetectionRows
     if (Number.isNaN(confidence)) return 'confidence';
     const night = nightOf(fields[at.daynight]);
     if (Number.isNaN(night)) return 'daynight';
-    const frp = hundredths(fields, at.frp);
+    const frp = at.frp < 0 ? NaN : hundredths(fields[at.frp]);
 
     rows.lat[row] = Math.round(lat * DEGREE_UNITS);
     rows.lon[row] = Math.round(lon * DEGREE_UNITS);
@@ -88,11 +93,22 @@ function rowWriter(text: string, at: Record<Column, number>, rows: DetectionRows
     rows.confidence[row] = confidence;
     rows.night[row] = night;
     rows.frp[row] = Math.abs(frp) < -NO_FRP ? frp : NO_FRP;
-    rows.scan[row] = pixelSize(hundredths(fields, at.scan));
-    rows.track[row] = pixelSize(hundredths(fields, at.track));
+    rows.scan[row] = at.scan < 0 ? 0 : pixelSize(fields[at.scan]);
+    rows.track[row] = at.track < 0 ? 0 : pixelSize(fields[at.track]);
     rows.provisional[row] = at.version < 0 ? 0 : provisional(fields[at.version]);
     return null;
   };
+}
+
+/** Small pieces, so that parsed fields are garbage before the collector has had to move them. */
+function* chunksOfLines(text: string, start: number): Generator<string> {
+  while (start < text.length) {
+    const from = start + CHUNK_CHARS;
+    const rest = text.slice(from, from + MAX_ROW_CHARS).search(/[\r\n]|$/);
+    if (rest === MAX_ROW_CHARS) throw new ProviderError(`a row is over the limit of ${MAX_ROW_CHARS} characters`);
+    yield text.slice(start, from + rest).replace(/\r\n?/g, '\n');
+    start = from + rest;
+  }
 }
 
 const isBlank = (field: string): boolean => !field.trim();
@@ -112,26 +128,18 @@ export function readFirmsCsv(text: string, source?: Source): FirmsFile {
 
   const readRow = (fields: string[]): void => {
     if (fields.every(isBlank)) return;
-    endsShort = fields.length < width;
-    const fits = fields.length === width || (!endsShort && fields.slice(width).every(isBlank));
+    endsShort = fields.length < width.named;
+    const fits = !endsShort && (fields.length <= width.all || fields.slice(width.all).every(isBlank));
     const fault = fits ? write(fields, count) : 'number of fields';
     if (fault) skipped++;
     else count++;
     firstFault ??= fault ?? undefined;
   };
-  // Papa Parse takes `chunk` for text too, though its types know it only for files.
-  const inChunks = {
-    delimiter,
-    chunkSize: CHUNK_CHARS,
-    chunk({ data, errors, meta }: Papa.ParseResult<string[]>): void {
-      if (errors.length) throw new ProviderError('a quotation mark in the table is not closed');
-      if (!data.length && text.length - end - meta.cursor > CHUNK_CHARS) {
-        throw new ProviderError(`a row is over the limit of ${CHUNK_CHARS} characters`);
-      }
-      data.forEach(readRow);
-    },
-  };
-  Papa.parse<string[]>(text.slice(end), inChunks);
+  for (const chunk of chunksOfLines(text, end)) {
+    const { data, errors } = Papa.parse<string[]>(chunk, { delimiter, newline: '\n' });
+    if (errors.length) throw new ProviderError('a quotation mark in the table is not closed');
+    data.forEach(readRow);
+  }
 
   if (endsShort) throw new ProviderError('the last row has too few fields, so the table is cut off');
   if (skipped && !count) throw new ProviderError(`no row can be read: the first has a bad ${firstFault}`);
