@@ -10,6 +10,7 @@ import { emptyRows } from './detectionRows';
 import { heatDaysAt } from './heatDaysAt';
 import { Incidents } from './Incidents';
 import { listDetections } from './listDetections';
+import { rowCountries } from './rowCountries';
 import { buildSnapshot, rowOfId, type Snapshot } from './snapshot';
 import { freshnessOf, historyMs, type SourceRecord } from './sourceRecord';
 
@@ -19,6 +20,7 @@ const REGROUP_MINUTES = 60;
 /** The questions that take too long for the main thread. */
 export class DetectionQueries {
   private snapshot = buildSnapshot(emptyRows(0));
+  private countryOf = rowCountries(this.snapshot.rows);
   private incidents: Incidents | undefined;
   private anchors: Int32Array;
   private anchorsStored = true;
@@ -29,13 +31,14 @@ export class DetectionQueries {
 
   load(snapshot: Snapshot): void {
     this.snapshot = snapshot;
+    this.countryOf = rowCountries(snapshot.rows);
     this.incidents = undefined;
     collectGarbage();
   }
 
   list(hours: WindowHours, box: Bbox, now: number, records: readonly SourceRecord[]): PreparedReply {
     const freshness = freshnessOf(records, windowMinutes(now, hours));
-    return prepareJson({ ...freshness, ...listDetections(this.snapshot, hours, box, now) });
+    return prepareJson({ ...freshness, ...listDetections(this.snapshot, this.countryOf, hours, box, now) });
   }
 
   prepareIncidents(now: number): void {

@@ -113,7 +113,8 @@ export class FirmsIngest {
       contact: this.config.CONTACT,
       maxBytes: MAX_REPLY_BYTES,
       timeoutMs: TIMEOUT_MS,
-      headers,
+      // Parsing blocks this thread for long enough that a kept connection can close unnoticed.
+      headers: { connection: 'close', ...headers },
       signal: this.closing.signal,
     });
     if (reply.status === 206) throw new ProviderError('the reply is only part of the file');

@@ -10,6 +10,7 @@ import { emptyRecord, isSilent } from './sourceRecord';
 const POLL_MS = 10 * MINUTE_MS;
 const FIRST_RETRY_MS = MINUTE_MS;
 const BACKFILL_RETRY_MS = HOUR_MS;
+const BACKFILL_BUDGET_MS = 5 * MINUTE_MS;
 
 /** How long sources that have answered wait for a slower one, so that one snapshot can serve for all. */
 const STRAGGLER_WAIT_MS = 3000;
@@ -96,16 +97,21 @@ export class FirmsPolling {
   private async backfill(sources: Source[], now: number): Promise<boolean> {
     const key = this.context.config.FIRMS_KEY;
     if (!key) return false;
-    const fill = (source: Source): Promise<boolean> =>
-      this.ingest
-        .call((ingest) => ingest.backfill(source, key, now))
-        .catch((error: Error) => {
-          this.backfillFailedAt.set(source, now);
-          this.log(`${source}: older history could not be filled in: ${error.message}. Is FIRMS_KEY right?`);
-          return true;
-        });
     const due = sources.filter((source) => now - (this.backfillFailedAt.get(source) ?? 0) >= BACKFILL_RETRY_MS);
-    return (await Promise.all(due.map(fill))).includes(true);
+    let changed = false;
+    // One source at a time: nobody is waiting, and each reply is large.
+    for (const source of due) {
+      // An API that hangs must not put off the next poll of the bulk files by more than one time-out.
+      if (this.context.clock() - now > BACKFILL_BUDGET_MS) break;
+      try {
+        if (await this.ingest.call((ingest) => ingest.backfill(source, key, now))) changed = true;
+      } catch (error) {
+        changed = true;
+        this.backfillFailedAt.set(source, now);
+        this.log(`${source}: older history could not be filled in with FIRMS_KEY: ${(error as Error).message}`);
+      }
+    }
+    return changed;
   }
 
   private fail(source: Source, { message }: Error): void {

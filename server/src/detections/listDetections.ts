@@ -1,21 +1,17 @@
 import { unpackDetection } from '@wildfire-map/core/cells/packedDetection';
-import { countryAt } from '@wildfire-map/core/countries/countryAt';
 import type { Bbox } from '@wildfire-map/core/geo';
 import { MAX_LOADED_DETECTIONS } from '@wildfire-map/core/grid';
 import type { Detection, DetectionList } from '@wildfire-map/core/models/detection';
 import type { Freshness } from '@wildfire-map/core/models/freshness';
 import { windowMinutes, type WindowHours } from '@wildfire-map/core/time';
-import { packedAt, type DetectionRows } from './detectionRows';
+import { packedAt } from './detectionRows';
 import { rankAt } from './readCell';
+import type { CountryOf } from './rowCountries';
 import { visitRows, type Snapshot } from './snapshot';
-
-function detectionAt(rows: DetectionRows, row: number): Detection {
-  const detection = unpackDetection(packedAt(rows, row));
-  return Object.assign(detection, { countryCode: countryAt(detection.lat, detection.lon) });
-}
 
 export function listDetections(
   snapshot: Snapshot,
+  countryOf: CountryOf,
   hours: WindowHours,
   box: Bbox,
   now: number,
@@ -35,7 +31,8 @@ export function listDetections(
   for (const sameAge of byAge) {
     for (const row of sameAge) {
       if (detections.length === MAX_LOADED_DETECTIONS) return { total, trimmed, detections };
-      if (rankAt(rows, row) >= lowestRank) detections.push(detectionAt(rows, row));
+      if (rankAt(rows, row) < lowestRank) continue;
+      detections.push(Object.assign(unpackDetection(packedAt(rows, row)), { countryCode: countryOf(row) }));
     }
   }
   return { total, trimmed, detections };
