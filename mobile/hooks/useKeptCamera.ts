@@ -18,8 +18,12 @@ export function useKeptCamera(): Camera | null | undefined {
       useMapStore.setState({ view: estimateView(kept ?? FAR_OUT) });
       setCamera(kept);
     });
-    return useMapStore.subscribe(({ view, positions }, before) => {
+    return useMapStore.subscribe(({ view, positions, mapError, cameraRequest }, before) => {
       if (view?.settled && view !== before.view) void cameraStore.save(cameraToKeep(view, positions));
+      // With no map page to move, the list must still be able to zoom.
+      if (view && mapError && cameraRequest) {
+        useMapStore.setState({ view: estimateView(view, cameraRequest), cameraRequest: null });
+      }
     });
   }, []);
 

@@ -20,7 +20,7 @@ export type MapSheet =
     }
   | { kind: 'menu' }
   | { kind: 'sources' }
-  | { kind: 'locationHelp'; blocked: boolean };
+  | { kind: 'locationHelp'; blocked: boolean; from?: MapSheet };
 
 interface MapState {
   /** Null until the last view has been read. */

@@ -25,7 +25,7 @@ export interface Holding<Data> {
   /** When the phone got `data`, by its own clock. */
   storedAt: number;
   failure: ApiFailure | null;
-  /** Calls in a row that failed or gave a partial reply. */
+  /** Calls in a row that failed, or that gave a partial reply. */
   misses: number;
   /** When to call again. */
   dueAt: number;
@@ -67,12 +67,12 @@ export async function restore<Data>(call: CachedCall<Data>, epoch: number): Prom
   return holding;
 }
 
+const backOff = (misses: number, limitMs: number) => Date.now() + Math.min(limitMs, FIRST_RETRY_MS * 2 ** (misses - 1));
+
 async function load<Data>(call: CachedCall<Data>, epoch: number, signal: AbortSignal): Promise<Holding<Data>> {
   const held = await restore(call, epoch);
   if (held && held.dueAt > Date.now() && !held.misses && isCurrent(held, call.ttlMs)) return held;
 
-  const misses = (held?.misses ?? 0) + 1;
-  const backOff = (limit: number) => Date.now() + Math.min(limit, FIRST_RETRY_MS * 2 ** (misses - 1));
   try {
     const { data, dataset } = await callBackend(call, signal);
     const storedAt = Date.now();
@@ -84,12 +84,14 @@ async function load<Data>(call: CachedCall<Data>, epoch: number, signal: AbortSi
       ttlSec: call.ttlMs / 1000,
     });
     if (call.isPartial?.(data)) {
-      return { data, storedAt, failure: null, misses, dueAt: backOff(call.ttlMs) };
+      const misses = held && !held.failure ? held.misses + 1 : 1;
+      return { data, storedAt, failure: null, misses, dueAt: backOff(misses, call.ttlMs) };
     }
     return { data, storedAt, failure: null, misses: 0, dueAt: storedAt + call.ttlMs };
   } catch (failure) {
     if (!(failure instanceof ApiFailure)) throw failure;
-    const dueAt = failure.isFinal ? Date.now() + call.ttlMs : backOff(SLOWEST_RETRY_MS);
+    const misses = held?.failure ? held.misses + 1 : 1;
+    const dueAt = failure.isFinal ? Date.now() + call.ttlMs : backOff(misses, SLOWEST_RETRY_MS);
     return { data: held?.data, storedAt: held?.storedAt ?? 0, failure, misses, dueAt };
   }
 }

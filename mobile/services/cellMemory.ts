@@ -31,6 +31,9 @@ export function cellMemory<Data>(layer: CellLayer<Data>, epoch: number) {
   const prefix = rootPath.slice(0, -cellKey(ROOT).length);
   const weightKey = (cell: CellId) => `${epoch}${prefix}${cellKey(cell)}`;
 
+  // A stand-in has no observer, so the query cache's own timer would take it off the screen. `release` bounds these.
+  queryClient.setQueryDefaults(['backend', epoch, name], { gcTime: Infinity });
+
   function cellOf(path: string): CellId | null {
     if (!path.startsWith(prefix)) return null;
     const [z, x, y] = path.slice(prefix.length).split('/').map(Number);

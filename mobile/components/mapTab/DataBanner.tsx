@@ -65,13 +65,9 @@ export function DataBanner({ detections, health }: { detections: Detections; hea
             </Text>
           </View>
           <DatasetLabel />
+          {offline && <Chip icon="plane" label={t('map.banner.offline')} />}
+          {staleSince && <Chip tone="warning" label={t('map.banner.stale', { age: format.age(staleSince, now) })} />}
         </View>
-        {(offline || staleSince) && (
-          <View style={styles.line}>
-            {offline && <Chip icon="plane" label={t('map.banner.offline')} />}
-            {staleSince && <Chip tone="warning" label={t('map.banner.stale', { age: format.age(staleSince, now) })} />}
-          </View>
-        )}
         {notes.map((note) => (
           <Text key={note} variant="caption" color="warning">
             {note}

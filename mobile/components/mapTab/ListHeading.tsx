@@ -53,5 +53,5 @@ const useStyles = themedStyles((colors) => ({
     borderBottomWidth: 1,
     borderBottomColor: colors.divider,
   },
-  texts: { flexGrow: 1, flexBasis: 150 },
+  texts: { flexGrow: 1, maxWidth: '100%' },
 }));

@@ -1,8 +1,11 @@
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { BurnedWarning } from '@/components/burned/BurnedWarning';
 import { SPACE } from '@/constants/theme';
 import type { Detections } from '@/hooks/useDetections';
+import { useLargeText } from '@/hooks/useLargeText';
 import { useMapStore } from '@/hooks/useMapStore';
 import type { DataHealth } from '@/services/judgeData';
 import { AbsenceNotice } from './AbsenceNotice';
@@ -17,43 +20,62 @@ interface MapHeaderProps {
   onBannerBottom: (y: number) => void;
 }
 
+/** With large text the header scrolls, and takes at most this share of the screen's height. */
+const SHARE = { overMap: 0.5, overList: 0.25, overSheet: 0.13 };
+
 /** The banner, and under it whatever must be said about the view. */
 export function MapHeader({ detections, health, onBannerBottom }: MapHeaderProps) {
   const { t } = useTranslation();
   const safe = useSafeAreaInsets();
-  const isMapClear = useMapStore(({ listOpen, sheet }) => !listOpen && !sheet);
+  const { height } = useWindowDimensions();
+  const largeText = useLargeText();
+  const place = useMapStore(({ listOpen, sheet }) => (listOpen ? 'overList' : sheet ? 'overSheet' : 'overMap'));
   const sidePanel = useMapStore(({ covered }) => covered.left);
   const hasError = useMapStore(({ mapError }) => mapError !== null);
   const hasHighlight = useMapStore(({ highlight }) => highlight !== null);
-  const top = safe.top + SPACE.sm;
+  const [bannerHeight, setBannerHeight] = useState(0);
 
-  return (
-    <View style={[styles.header, { top, left: Math.max(safe.left, sidePanel), right: safe.right }]}>
-      <View style={styles.banner} onLayout={({ nativeEvent }) => onBannerBottom(top + nativeEvent.layout.height)}>
+  const maxHeight = largeText ? height * SHARE[place] : Infinity;
+  const bannerBottom = safe.top + Math.min(maxHeight, SPACE.sm + bannerHeight);
+  useEffect(() => onBannerBottom(bannerBottom), [onBannerBottom, bannerBottom]);
+
+  const notices = hasError ? (
+    <Notice
+      floating
+      icon="map"
+      title={t('map.broken.title')}
+      message={t('map.broken.message')}
+      action={{ label: t('common.retry'), onPress: () => useMapStore.setState({ mapError: null }) }}
+    />
+  ) : (
+    <>
+      {hasHighlight ? <IncidentTag /> : <AbsenceNotice floating absence={health.absence} />}
+      <BurnedWarning />
+    </>
+  );
+  const content = (
+    <View style={styles.content}>
+      <View style={styles.banner} onLayout={({ nativeEvent }) => setBannerHeight(nativeEvent.layout.height)}>
         <DataBanner detections={detections} health={health} />
       </View>
-      {isMapClear && hasError && (
-        <Notice
-          floating
-          icon="map"
-          title={t('map.broken.title')}
-          message={t('map.broken.message')}
-          action={{ label: t('common.retry'), onPress: () => useMapStore.setState({ mapError: null }) }}
-        />
-      )}
-      {isMapClear && hasHighlight && <IncidentTag />}
-      {isMapClear && !hasError && !hasHighlight && <AbsenceNotice floating absence={health.absence} />}
+      {place === 'overMap' && notices}
+    </View>
+  );
+
+  return (
+    <View style={[styles.header, { top: safe.top, left: Math.max(safe.left, sidePanel), right: safe.right }]}>
+      {largeText ? <ScrollView style={{ maxHeight }}>{content}</ScrollView> : content}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  header: {
-    position: 'absolute',
-    zIndex: STACKING.header,
+  header: { position: 'absolute', zIndex: STACKING.header, pointerEvents: 'box-none' },
+  content: {
     alignItems: 'flex-start',
     gap: SPACE.sm,
     paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.sm,
     pointerEvents: 'box-none',
   },
   banner: { maxWidth: '100%' },

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { BurnedAreaLink } from '@/components/burned/BurnedAreaLink';
 import { BurnedSheet } from '@/components/burned/BurnedSheet';
 import { DetectionSheet } from '@/components/detail/DetectionSheet';
+import { useLocate } from '@/hooks/useLocate';
 import { closeSheet, openSheet, reportCovered, showIncident, useMapStore, type MapSheet } from '@/hooks/useMapStore';
 import { ClusterSheet } from './ClusterSheet';
 import { LocationHelp } from './LocationHelp';
@@ -11,6 +12,7 @@ import { STACKING } from './stacking';
 
 function OpenSheet({ sheet }: { sheet: MapSheet }) {
   const userPosition = useMapStore((state) => state.positions.at(0));
+  const { locate, isLocating } = useLocate(sheet);
   const goBack = () => ('from' in sheet && sheet.from ? openSheet(sheet.from) : closeSheet());
   switch (sheet.kind) {
     case 'detection':
@@ -19,6 +21,8 @@ function OpenSheet({ sheet }: { sheet: MapSheet }) {
           key={sheet.detection.id}
           detection={sheet.detection}
           userPosition={userPosition}
+          onLocate={() => void locate()}
+          isLocating={isLocating}
           extra={<BurnedAreaLink at={sheet.detection} from={sheet} />}
           onClose={goBack}
           onShowIncident={(incident) => showIncident(incident, sheet.detection)}
@@ -34,7 +38,7 @@ function OpenSheet({ sheet }: { sheet: MapSheet }) {
     case 'sources':
       return <SourcesSheet />;
     case 'locationHelp':
-      return <LocationHelp blocked={sheet.blocked} />;
+      return <LocationHelp blocked={sheet.blocked} onClose={goBack} />;
   }
 }
 

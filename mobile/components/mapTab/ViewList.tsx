@@ -1,10 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BurnedList } from '@/components/burned/BurnedList';
-import { Screen } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { SPACE } from '@/constants/theme';
+import { SIZE, SPACE } from '@/constants/theme';
+import { themedStyles } from '@/hooks/themedStyles';
 import { useBackAction } from '@/hooks/useBackAction';
 import type { Detections } from '@/hooks/useDetections';
 import { setListOpen } from '@/hooks/useMapStore';
@@ -24,13 +25,21 @@ interface ViewListProps {
 /** What the map shows, as a list that lies over it. */
 export function ViewList({ view, detections, health, top }: ViewListProps) {
   const { t } = useTranslation();
+  const styles = useStyles();
+  const { left, right } = useSafeAreaInsets();
   const burnedOn = usePreferences((preferences) => preferences.burnedOn);
   const [listed, setListed] = useState<'detections' | 'burned'>('detections');
   useBackAction(() => setListOpen(false));
   return (
-    <View testID="view-list" style={StyleSheet.absoluteFill}>
-      <Screen scroll={false}>
-        <View style={{ height: top + SPACE.sm }} />
+    <View
+      testID="view-list"
+      style={[
+        StyleSheet.absoluteFill,
+        styles.ground,
+        { paddingTop: top + SPACE.sm, paddingLeft: left, paddingRight: right },
+      ]}
+    >
+      <View style={styles.content}>
         {burnedOn && (
           <View style={styles.choice}>
             <SegmentedControl
@@ -49,9 +58,13 @@ export function ViewList({ view, detections, health, top }: ViewListProps) {
         ) : (
           <DetectionList view={view} detections={detections} health={health} />
         )}
-      </Screen>
+      </View>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ choice: { paddingHorizontal: SPACE.lg } });
+const useStyles = themedStyles((colors) => ({
+  ground: { backgroundColor: colors.background },
+  content: { flex: 1, width: '100%', maxWidth: SIZE.content, alignSelf: 'center' },
+  choice: { paddingHorizontal: SPACE.lg },
+}));

@@ -14,19 +14,26 @@ export interface FloatingButton {
   testID?: string;
 }
 
-/** Buttons joined in a column over the map. `style` places the group. */
-export function FloatingButtons({ buttons, style }: { buttons: FloatingButton[]; style?: StyleProp<ViewStyle> }) {
+interface FloatingButtonsProps {
+  buttons: FloatingButton[];
+  row?: boolean;
+  /** Places the group. */
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Buttons joined in a column, or a row, over the map. */
+export function FloatingButtons({ buttons, row, style }: FloatingButtonsProps) {
   const { colors } = useTheme();
   const styles = useStyles();
   return (
-    <Glass style={[styles.group, style]}>
+    <Glass style={[styles.group, row && styles.row, style]}>
       {buttons.map(({ active, ...button }, index) => (
         // Keyed by place, so that a button which changes its label keeps the focus.
         <IconButton
           key={index}
           {...button}
           color={active ? colors.onAccent : colors.text}
-          style={[styles.button, index > 0 && styles.joined, active && styles.active]}
+          style={[styles.button, index > 0 && (row ? styles.beside : styles.below), active && styles.active]}
         />
       ))}
     </Glass>
@@ -36,6 +43,8 @@ export function FloatingButtons({ buttons, style }: { buttons: FloatingButton[];
 const useStyles = themedStyles((colors) => ({
   group: { borderRadius: RADIUS.group, overflow: 'hidden', boxShadow: SHADOW },
   button: { width: SIZE.floatingButton, height: SIZE.floatingButton },
-  joined: { borderTopWidth: 1, borderTopColor: colors.divider },
+  row: { flexDirection: 'row' },
+  beside: { borderLeftWidth: 1, borderLeftColor: colors.divider },
+  below: { borderTopWidth: 1, borderTopColor: colors.divider },
   active: { backgroundColor: colors.accent },
 }));
