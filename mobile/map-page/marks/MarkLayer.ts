@@ -2,6 +2,7 @@ import type { Scene } from '../bridge/scene';
 import type { Viewport } from '../camera/viewport';
 import { clusterPoints, levelFor, type Mark } from './clusterPoints';
 import type { MarkPainter } from './MarkPainter';
+import { markHolding } from './markHolding';
 import { MarkPoints, type MarkPoint } from './MarkPoints';
 import { placeMarks, type Placed } from './placeMarks';
 
@@ -34,10 +35,9 @@ export class MarkLayer {
       this.marks = clusterPoints(this.points, level);
       this.selected = {};
     }
-    const id = scene.selection?.id;
-    if (id !== this.selected.id) {
-      const holdsIt = ({ points }: Mark): boolean => points.some(({ detection }) => detection?.id === id);
-      this.selected = { id, mark: id ? this.marks.find(holdsIt) : undefined };
+    const { selection } = scene;
+    if (selection?.id !== this.selected.id) {
+      this.selected = selection ? { id: selection.id, mark: markHolding(this.marks, selection) } : {};
     }
     this.placed = placeMarks(this.marks, view);
     this.painter.paint(this.placed, this.selected.mark, view, scene);

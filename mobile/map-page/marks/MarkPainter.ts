@@ -74,8 +74,8 @@ export class MarkPainter {
   /** The projection cuts Antarctica off in a straight line. Its colour is carried on to the foot of the screen. */
   private southPole(view: Viewport, { look }: Scene): void {
     const top = toScreen(view, { x: view.x, y: 1 }).y - 1;
-    if (top >= view.height) return;
-    this.context.fillStyle = MAP_COLORS[look.style === 'standard' ? look.theme : 'imagery'].land;
+    if (top >= view.height || look.style !== 'standard') return;
+    this.context.fillStyle = MAP_COLORS[look.theme].ice;
     this.context.fillRect(0, top, view.width, view.height - top);
   }
 

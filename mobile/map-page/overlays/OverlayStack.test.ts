@@ -20,7 +20,10 @@ describe('OverlayStack', () => {
     const stack = new OverlayStack([incidentOverlay, footprintOverlay]);
     stack.update(scene, true);
     expect(stack.update({ ...scene, user: { lat: 1, lon: 2 } }, true)).toEqual({ restyled: false, data: [] });
-    expect(stack.update({ ...scene, incident: [[5, 60]] }, true)).toMatchObject({ restyled: false, data: [['incident', {}]] });
+    expect(stack.update({ ...scene, incident: [[5, 60]] }, true)).toMatchObject({
+      restyled: false,
+      data: [['incident', {}]],
+    });
   });
 
   it('holds footprints only close in, and only those whose size the feed gives', () => {
