@@ -1,6 +1,6 @@
 import { detectionAt, piecesAt, sceneOf } from '../mobile/map-page/testScenes';
 import { expect, test as base } from './support/fixtures';
-import { MapPageHost } from './support/MapPageHost';
+import { appHtml, MapPageHost } from './support/MapPageHost';
 
 const FIRE = { lat: 37.5, lon: -6.5 };
 const CENTRE = { x: 195, y: 422 };
@@ -257,4 +257,29 @@ test('hundreds of pans, zooms and style changes do not pile up in memory', async
   const warm = await heapAfterTour(0, 90);
   const later = await heapAfterTour(90, 210);
   expect(later - warm).toBeLessThan(5);
+});
+
+test('in a sandboxed frame, says it is ready however late its size comes, and again if unheard', async ({ page }) => {
+  await page.setContent('<body>');
+  const heard = await page.evaluate(
+    async (srcdoc) => {
+      const next = (frame) =>
+        new Promise((resolve) =>
+          addEventListener('message', ({ source, data }) => source === frame.contentWindow && resolve(data)),
+        );
+      const frames = ['block', 'block', 'block', 'none'].map((display) => {
+        const frame = Object.assign(document.createElement('iframe'), {
+          srcdoc,
+          sandbox: 'allow-scripts',
+          height: 100,
+        });
+        frame.style.display = display;
+        frame.onload = () => (frame.style.display = 'block');
+        return document.body.appendChild(frame);
+      });
+      return Promise.all(frames.map(async (frame) => [await next(frame), await next(frame)]));
+    },
+    await appHtml(''),
+  );
+  expect(heard.flat()).toEqual(Array(8).fill('{"type":"ready"}'));
 });

@@ -14,6 +14,7 @@ import { MarkLayer } from './marks/MarkLayer';
 import { MarkPainter } from './marks/MarkPainter';
 import { markTap, type MarkTap } from './marks/markTap';
 import type { MapReading } from './probe';
+import { watchSize } from './watchSize';
 
 const latLonOf = ({ lat, lng }: LngLat): LatLon => ({ lat, lon: wrapLon(lng) });
 
@@ -116,11 +117,9 @@ export class MapPage {
       if ('sourceId' in event) this.styler.noteFailure(String(event.sourceId));
       else this.send({ type: 'error', error: { kind: 'script', message: event.error.message } });
     });
-    addEventListener('resize', () => {
-      // A hidden tab has no size. The map keeps its own, and so its place.
-      if (innerWidth === 0 || innerHeight === 0) return;
-      if (innerWidth === this.size.width && innerHeight === this.size.height) return;
-      Object.assign(this.size, { width: innerWidth, height: innerHeight });
+    watchSize((size) => {
+      if (size.width === this.size.width && size.height === this.size.height) return;
+      Object.assign(this.size, size);
       map.resize();
     });
   }

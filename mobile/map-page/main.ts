@@ -3,9 +3,13 @@ import { listenToApp, sendToApp } from './bridge/appChannel';
 import { SceneDecoder } from './bridge/SceneDecoder';
 import { loadBadgeFont } from './fonts';
 import { MapPage } from './MapPage';
+import { watchSize } from './watchSize';
+
+const REPEAT_READY_MS = 3000;
 
 const decoder = new SceneDecoder();
 let page: MapPage | null = null;
+let isHeard = false;
 
 function report(cause: unknown, fatal = false): void {
   const { message, stack } = cause instanceof Error ? cause : new Error(String(cause));
@@ -17,9 +21,9 @@ addEventListener('error', ({ error, message }) => report(error ?? message));
 addEventListener('unhandledrejection', ({ reason }) => report(reason));
 
 listenToApp((message) => {
-  if (message.type === 'scene') return page?.show(decoder.decode(message.change));
+  isHeard = true;
   if (message.type === 'camera') return page?.move(message.command);
-  if (message.type !== 'start' || page) return;
+  if (message.type === 'scene' || page) return page?.show(decoder.decode(message.change));
   try {
     const started = (page = new MapPage(decoder.decode(message.change), message.camera, sendToApp));
     window.mapProbe = { read: () => started.read(), features: (layer) => started.features(layer) };
@@ -28,11 +32,14 @@ listenToApp((message) => {
   }
 });
 
-// A frame in a tab that is not shown has no size yet, and a camera means nothing without one.
-const hasSize = new Promise<void>((resolve) => {
-  const check = (): void => void (innerWidth > 0 && innerHeight > 0 && resolve());
-  addEventListener('resize', check);
-  check();
-});
+/** Nothing queues messages either way, so this is said until the app answers. */
+function sayReady(): void {
+  if (isHeard) return;
+  sendToApp({ type: 'ready' });
+  setTimeout(sayReady, REPEAT_READY_MS);
+}
 
-void Promise.allSettled([loadBadgeFont(), hasSize]).then(() => sendToApp({ type: 'ready' }));
+// A camera means nothing until the frame has a size.
+const hasSize = new Promise<void>((resolve) => watchSize(() => resolve()));
+
+void Promise.allSettled([loadBadgeFont(), hasSize]).then(sayReady);
