@@ -27,6 +27,11 @@ test('missing data never reads as a fire easing, nor a short history as any tren
   );
 });
 
+test('a fire older than the history still has a trend when the last two days are whole', () => {
+  const oldFire = { historyDays: 7, incomplete: true, recentIncomplete: false };
+  expect(incidentTrend({ ...oldFire, last24h: 100, previous24h: 105 })).toBe('steady');
+});
+
 test('an extent narrows with latitude, and crosses the antimeridian', () => {
   const { width, height } = extentKm([179.9, 59.95, -179.9, 60.05]);
   expect(width).toBeCloseTo(11.12, 1);

@@ -9,16 +9,16 @@ const NOTABLE_CHANGE = { share: 0.2, count: 3 };
 
 /** The last 24 h against the 24 h before. */
 export function incidentTrend(
-  incident: Pick<Incident, 'last24h' | 'previous24h' | 'historyDays' | 'incomplete'>,
+  incident: Pick<Incident, 'last24h' | 'previous24h' | 'historyDays' | 'incomplete' | 'recentIncomplete'>,
 ): IncidentTrend {
-  const { last24h, previous24h, historyDays, incomplete } = incident;
+  const { last24h, previous24h, historyDays, recentIncomplete = incident.incomplete } = incident;
   if (historyDays < 2) return 'unknown';
   if (previous24h === 0 && last24h > 0) return 'new';
   const change = last24h - previous24h;
   const notable = Math.abs(change) >= Math.max(NOTABLE_CHANGE.count, previous24h * NOTABLE_CHANGE.share);
   if (notable && change > 0) return 'rising';
   // A missing satellite lowers the count, and must not pass for a fire dying down.
-  if (incomplete) return 'unknown';
+  if (recentIncomplete) return 'unknown';
   if (last24h === 0) return 'unseen';
   return notable ? 'falling' : 'steady';
 }

@@ -23,6 +23,7 @@ export const incidentSchema = freshnessSchema.extend({
     .describe('Members per equal step, up to now.'),
   last24h: z.int().describe('Members seen in the last 24 h.'),
   previous24h: z.int().describe('Members seen in the 24 h before those.'),
+  recentIncomplete: z.boolean().optional().describe('As `incomplete`, for the last 48 h alone.'),
   heatDays: z.int().describe('Of the last 14 days, those with heat within 1 km of the detection asked about.'),
   historyDays: z.number().describe('How far back, up to 14 days, the stored history reaches.'),
 });

@@ -61,15 +61,15 @@ function Trend({ incident: { data, state } }: AtAGlanceProps) {
   const format = useFormat();
   if (state === 'loading') return <IconLine quiet icon="chart-simple" title={t('detail.glance.trendLoading')} />;
   // A stale reply's "last 24 h" are no longer the last.
-  const trend = data && state === 'fresh' ? incidentTrend(data) : 'unknown';
-  if (!data || trend === 'unknown') {
-    return <IconLine quiet icon={TREND_ICONS.unknown} title={t('detail.trend.unknown')} />;
+  const trend = data && state === 'fresh' ? incidentTrend(data) : undefined;
+  if (!data || !trend || (trend === 'unknown' && data.last24h === 0)) {
+    return <IconLine quiet icon={TREND_ICONS.unknown} title={t('detail.trend.unknown.note')} />;
   }
   const counts = { count: data.last24h, last: format.number(data.last24h), previous: format.number(data.previous24h) };
   return (
     <IconLine
       icon={TREND_ICONS[trend]}
-      title={t(`detail.trend.${trend}.title`)}
+      title={t(`detail.trend.${trend}.title`, counts)}
       note={t(`detail.trend.${trend}.note`, counts)}
     />
   );

@@ -169,8 +169,8 @@ test('tells of heat that persists from 7 days on, without calling it harmless', 
 });
 
 test('marks an incomplete count, and a start that the history may not reach', async () => {
-  await open({ incident: { incomplete: true, historyDays: 2 } });
-  expectTexts('At least 1,532', 'or earlier');
+  await open({ incident: { incomplete: true, historyDays: 2, last24h: 10 } });
+  expectTexts('At least 1,532', 'or earlier', 'At least 10 seen in 24 h', /not known whether this is growing/);
 });
 
 test('leaves out a missing power, and never shows a negative one', async () => {
