@@ -6,6 +6,7 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
 interface IconLineProps {
+  /** A named icon is an ornament, which gives way to large text. An element carries meaning, and stays. */
   icon: IconName | ReactElement;
   title: string;
   note?: string;
@@ -16,10 +17,10 @@ interface IconLineProps {
 
 /** A statement beside its icon. */
 export function IconLine({ icon, title, note, color = 'text', quiet }: IconLineProps) {
-  const largeText = useLargeText();
+  const hideIcon = useLargeText() && typeof icon === 'string';
   return (
     <View accessible style={styles.line}>
-      {!largeText && <View style={styles.icon}>{typeof icon === 'string' ? <Icon name={icon} /> : icon}</View>}
+      {!hideIcon && <View style={styles.icon}>{typeof icon === 'string' ? <Icon name={icon} /> : icon}</View>}
       <View style={styles.texts}>
         <Text variant={quiet ? 'secondary' : 'strong'} color={quiet ? 'muted' : color}>
           {title}
