@@ -37,7 +37,8 @@ it('asks Android for exactly these permissions, those of libraries included', ()
   );
 });
 
-it("turns off Android's cloud backup", () => {
+it("keeps the app's records out of backups", () => {
+  expect(infoPlist.RCTAsyncStorageExcludeFromBackup).toBe(true);
   expect(manifest.application[0].$['android:allowBackup']).toBe('false');
 });
 

@@ -24,7 +24,10 @@ const config: ExpoConfig = {
     bundleIdentifier: 'org.wildfiremap.app',
     supportsTablet: true,
     privacyManifests: privacyManifest(),
-    infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true } },
+    infoPlist: {
+      RCTAsyncStorageExcludeFromBackup: true,
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
   },
   android: {
     package: 'org.wildfiremap.app',

@@ -1,6 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
-import { useMapStore } from '@/hooks/useMapStore';
 import { loadPreferences } from '@/hooks/usePreferences';
 import { clearCachedData } from './cachedQuery';
 import { optOut } from './diagnostics/consent';
@@ -26,7 +25,6 @@ export async function eraseEverything(): Promise<void> {
     await AsyncStorage.multiRemove((await AsyncStorage.getAllKeys()).filter((key) => key !== reporterStore.key));
     await removeSharedFile();
   } finally {
-    useMapStore.setState(useMapStore.getInitialState());
     for (const forget of forgetters) forget();
     await loadPreferences();
     useIsErasing.setState(false);

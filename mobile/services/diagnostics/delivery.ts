@@ -44,7 +44,7 @@ async function sendReports(signal: AbortSignal): Promise<void> {
     } catch (error) {
       if (signal.aborted) return;
       const status = error instanceof ApiFailure ? error.status : null;
-      // 410: the id was erased from elsewhere, such as a phone restored from this one's backup.
+      // 410: the id was erased from elsewhere, such as another tab of the browser.
       if (status === 410) useReporter.setState(({ pendingErasures }) => ({ ...NO_REPORTER, pendingErasures }));
       // A batch that the backend will never take must not hold up the rest.
       else if (status === 400 || status === 413) useReporter.setState((now) => settleBatch(now, reports, 'refused'));
