@@ -35,7 +35,7 @@ export class MapTab {
   async frame(): Promise<Frame> {
     const frame = await (await this.page.getByTestId('map-frame').elementHandle())?.contentFrame();
     if (!frame) throw new Error('The map has no frame');
-    await frame.waitForFunction(() => 'mapProbe' in window);
+    await expect.poll(() => frame.evaluate(() => 'mapProbe' in window).catch(() => false)).toBe(true);
     return frame;
   }
 

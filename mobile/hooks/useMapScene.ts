@@ -29,6 +29,7 @@ export function useMapScene({ pieces, inView, hours, failure }: Detections, top:
   const reducedMotion = useReducedMotion();
   const style = usePreferences((preferences) => preferences.mapStyle);
   const sheet = useMapStore((state) => state.sheet);
+  const listOpen = useMapStore((state) => state.listOpen);
   const covered = useMapStore((state) => state.covered);
   const highlight = useMapStore((state) => state.highlight);
   const user = useMapStore((state) => state.positions.at(0));
@@ -49,7 +50,8 @@ export function useMapScene({ pieces, inView, hours, failure }: Detections, top:
       bottom: Math.max(covered.bottom, tabBar + BOTTOM_CONTROLS),
       left: Math.max(covered.left, safe.left),
     },
-    reducedMotion,
+    // Under the list nobody sees a flight, and its rows would change at each step.
+    reducedMotion: reducedMotion || listOpen,
     online: failure?.kind !== 'offline' && failure?.kind !== 'timeout',
   };
 }
