@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { LatLon } from '@wildfire-map/core/geo';
 import { IconButton } from '@/components/ui/IconButton';
+import { Note } from '@/components/ui/Note';
 import { Text } from '@/components/ui/Text';
 import { showToast } from '@/components/ui/Toast';
 import { useFormat } from '@/hooks/useFormat';
@@ -31,11 +32,7 @@ export function Coordinates({ position, note }: { position: LatLon; note?: strin
         </View>
         <IconButton icon="copy" color={colors.accent} label={t('detail.copy')} onPress={() => void copy()} />
       </View>
-      {note !== undefined && (
-        <Text variant="secondary" color="muted">
-          {note}
-        </Text>
-      )}
+      <Note text={note} />
     </View>
   );
 }

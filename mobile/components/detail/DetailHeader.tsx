@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { ColorSquare, type ColorSquareProps } from '@/components/ui/ColorSquare';
+import { Note } from '@/components/ui/Note';
 import { Text } from '@/components/ui/Text';
 import { SIZE, SPACE } from '@/constants/theme';
 import { useLargeText } from '@/hooks/useLargeText';
@@ -19,11 +20,7 @@ export function DetailHeader({ square, title, subtitle }: DetailHeaderProps) {
         <Text role="heading" variant="title">
           {title}
         </Text>
-        {subtitle !== undefined && (
-          <Text variant="secondary" color="muted">
-            {subtitle}
-          </Text>
-        )}
+        <Note text={subtitle} />
       </View>
     </View>
   );

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '@/constants/theme';
 import { useLargeText } from '@/hooks/useLargeText';
+import { Note } from './Note';
 import { Text } from './Text';
 
 export interface Field {
@@ -23,11 +24,7 @@ export function Fields({ fields }: { fields: Field[] }) {
             {label}
           </Text>
           <Text>{value}</Text>
-          {note !== undefined && (
-            <Text variant="secondary" color="muted">
-              {note}
-            </Text>
-          )}
+          <Note text={note} />
         </View>
       ))}
     </View>

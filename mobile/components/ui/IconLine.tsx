@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACE, type ColorName } from '@/constants/theme';
 import { useLargeText } from '@/hooks/useLargeText';
 import { Icon, type IconName } from './Icon';
+import { Note } from './Note';
 import { Text } from './Text';
 
 interface IconLineProps {
@@ -25,11 +26,7 @@ export function IconLine({ icon, title, note, color = 'text', quiet }: IconLineP
         <Text variant={quiet ? 'secondary' : 'strong'} color={quiet ? 'muted' : color}>
           {title}
         </Text>
-        {note !== undefined && (
-          <Text variant="secondary" color="muted">
-            {note}
-          </Text>
-        )}
+        <Note text={note} />
       </View>
     </View>
   );

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { SPACE } from '@/constants/theme';
 import { themedStyles } from '@/hooks/themedStyles';
 import { ColorSquare, type ColorSquareProps } from './ColorSquare';
+import { Note } from './Note';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -20,11 +21,7 @@ export function ListRow({ title, subtitle, square, children, style, ...props }: 
     <Touchable {...props} style={[styles.row, style]}>
       <View style={styles.texts}>
         <Text variant="title">{title}</Text>
-        {subtitle !== undefined && (
-          <Text variant="secondary" color="muted">
-            {subtitle}
-          </Text>
-        )}
+        <Note text={subtitle} />
         {children}
       </View>
       {square && <ColorSquare {...square} />}

@@ -4,6 +4,7 @@ import { Group } from './Group';
 import { Icon } from './Icon';
 import { rowStyles } from './rowStyles';
 import { SwitchRow, type SwitchRowProps } from './SwitchRow';
+import { Note } from './Note';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -40,11 +41,7 @@ function Row({ row }: { row: SettingsRow }) {
           </Text>
         )}
       </View>
-      {row.note !== undefined && (
-        <Text variant="secondary" color="muted">
-          {row.note}
-        </Text>
-      )}
+      <Note text={row.note} />
     </View>
   );
   if (row.kind === 'info') {

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { rowStyles } from './rowStyles';
 import { SwitchMark } from './SwitchMark';
+import { Note } from './Note';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -24,11 +25,7 @@ export function SwitchRow({ label, note, value, onChange, disabled }: SwitchRowP
     >
       <View style={rowStyles.texts}>
         <Text>{label}</Text>
-        {note !== undefined && (
-          <Text variant="secondary" color="muted">
-            {note}
-          </Text>
-        )}
+        <Note text={note} />
       </View>
       <SwitchMark on={value} />
     </Touchable>
