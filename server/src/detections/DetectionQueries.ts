@@ -61,6 +61,7 @@ export class DetectionQueries {
     return prepareJson({
       ...freshnessOf(records, reach),
       ...incident,
+      recentIncomplete: freshnessOf(records, windowMinutes(now, 48)).incomplete,
       heatDays: heatDaysAt(snapshot, row, span),
       historyDays: Math.min(INCIDENT_HISTORY_DAYS, Math.floor((10 * historyMs(records, now)) / DAY_MS) / 10),
     } satisfies Incident);

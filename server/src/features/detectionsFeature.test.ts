@@ -166,7 +166,7 @@ describe('the keyed backfill', () => {
     await server.poll();
     expect(await sourceOf()).toMatchObject({ state: 'ok' });
     expect(await list(168)).toMatchObject({ total: 7, incomplete: false });
-    expect(await incident()).toMatchObject({ count: 8, historyDays: 7.1, incomplete: true });
+    expect(await incident()).toMatchObject({ count: 8, historyDays: 7.1, incomplete: true, recentIncomplete: false });
     expect(server.logs.join()).toContain('older history');
 
     server.standIns.recover();
