@@ -43,3 +43,21 @@ export const square = (lon: number, lat: number, side?: number) => ({
   type: 'Polygon',
   coordinates: [squareRing(lon, lat, side)],
 });
+
+const spotOf = (id: number, lon: number, lat: number) =>
+  square(lon + (id % 25) * 0.03, lat + Math.floor(id / 25) * 0.03);
+
+/** For tests: an EFFIS outline of 10 August 2026 near 40, -5, in a spot of its own for each id. */
+export const scar = (id: number, changes: Partial<ProviderOutline> = {}): ProviderOutline => ({
+  region: 'europe_med',
+  id,
+  geometry: spotOf(id, -5, 40),
+  started: '2026-08-10 12:00:00',
+  areaHa: 95,
+  country: 'ES',
+  ...changes,
+});
+
+/** The same from GWIS, near -5, -55. */
+export const estimate = (id: number, changes: Partial<ProviderOutline> = {}): ProviderOutline =>
+  scar(id, { region: 'global', geometry: spotOf(id, -55, -5), areaHa: 123, country: undefined, ...changes });
