@@ -86,7 +86,7 @@ test('every frame counts each detection once while the zoom and the cells change
       requestAnimationFrame(watch);
     })();
   });
-  for (const zoom of [5, 9, 3]) {
+  for (const zoom of [5, 8, 3]) {
     map.link.move({ kind: 'ease', to: { ...FIRE, zoom } });
     map.show({ detections: { ...map.scene.detections, pieces: piecesAt(fire, zoom - 1, 500) } });
     await map.settled();
@@ -178,16 +178,20 @@ test('starts offline on its bundled outlines, and asks for the tiles again once 
   page,
 }) => {
   await backend.halt();
-  const map = await openMap(piecesAt(fireOf(9)), { ...FIRE, zoom: 5 }, { online: false });
+  const map = await openMap(piecesAt(fireOf(9)), { ...FIRE, zoom: 6 }, { online: false });
   expect(total(await map.settled())).toBe(9);
   expect(await map.features('outline-land')).not.toEqual([]);
 
+  map.show({ look: { ...map.scene.look, style: 'hybrid' } });
+  await map.settled();
+  expect(await map.features('coast')).toEqual([]);
+
   await backend.restart();
-  const tile = page
-    .context()
-    .waitForEvent('response', (response) => response.url().includes('/basemap/') && response.ok());
+  const imagery = page.waitForResponse((response) => response.url().includes('/basemap/imagery/') && response.ok());
   map.show({ online: true });
-  await tile;
+  await imagery;
+  await map.settled();
+  expect(await map.features('coast')).not.toEqual([]);
 });
 
 test('reaches no server but its backend, and runs no script but its own', async ({

@@ -7,6 +7,7 @@ import type { Scene } from './bridge/scene';
 import { MapCamera } from './camera/MapCamera';
 import { toLatLon, type Size } from './camera/viewport';
 import { createMap } from './createMap';
+import { FailedTiles, type TileFailure } from './FailedTiles';
 import { MapStyler } from './MapStyler';
 import { ClusterDive } from './marks/ClusterDive';
 import { dotOf } from './marks/clusterPoints';
@@ -28,6 +29,7 @@ export class MapPage {
   private readonly map: MapLibre;
   private readonly camera: MapCamera;
   private readonly styler: MapStyler;
+  private readonly failedTiles: FailedTiles;
   /** Some browsers send a click when the finger lifts from a long press. */
   private wasLongPress = false;
 
@@ -38,6 +40,7 @@ export class MapPage {
   ) {
     this.map = createMap(this.size, camera, scene.reducedMotion);
     this.styler = new MapStyler(this.map);
+    this.failedTiles = new FailedTiles(this.map);
     this.camera = new MapCamera(this.map, this.size, scene, (view) => {
       this.send({ type: 'camera', view });
       this.restyle();
@@ -59,7 +62,7 @@ export class MapPage {
 
     this.camera.show(scene);
     this.restyle();
-    if (scene.online && !before.online) this.styler.retryFailedTiles();
+    if (scene.online && !before.online && this.styler.isLoaded) this.failedTiles.retry();
     if (!this.map.isMoving()) this.continueDive();
   }
 
@@ -114,7 +117,7 @@ export class MapPage {
     });
     map.on('wheel', () => this.dive.follow(null));
     map.on('error', (event) => {
-      if ('sourceId' in event) this.styler.noteFailure(String(event.sourceId));
+      if ('sourceId' in event) this.failedTiles.note(event as TileFailure);
       else this.send({ type: 'error', error: { kind: 'script', message: event.error.message } });
     });
     watchSize((size) => {

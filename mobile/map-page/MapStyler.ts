@@ -13,7 +13,6 @@ export class MapStyler {
   /** MapLibre can change a style in place only once it has loaded it. */
   private state: 'none' | 'loading' | 'loaded' = 'none';
   private waiting: [Scene, boolean] | null = null;
-  private readonly failedSources = new Set<string>();
 
   constructor(private readonly map: MapLibre) {
     map.on('style.load', () => {
@@ -36,16 +35,6 @@ export class MapStyler {
     const { restyled, data } = this.overlays.update(scene, isCloseUp);
     if (restyled || scene.look !== this.look) this.restyle(scene.look);
     else for (const [source, features] of data) void this.map.getSource<GeoJSONSource>(source)?.setData(features);
-  }
-
-  noteFailure(source: string): void {
-    this.failedSources.add(source);
-  }
-
-  retryFailedTiles(): void {
-    if (!this.isLoaded) return;
-    for (const source of this.failedSources) if (this.map.getSource(source)) this.map.refreshTiles(source);
-    this.failedSources.clear();
   }
 
   featureAt(pixel: XY): { overlay: string; id: string } | null {
