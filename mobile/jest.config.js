@@ -8,6 +8,7 @@ const SHIPPED_AS_SOURCE = [
   'flatqueue',
   'supercluster',
   'kdbush',
+  'lineclip',
 ];
 
 module.exports = {
