@@ -10,7 +10,7 @@ const SEEN = Date.parse('2026-08-13T01:24:00Z');
 /** A fire that spreads north in steps of 1.1 km: two detections yesterday, seven today. */
 const FIRE = [
   feedRow({ ...SPOT, at: SEEN, satellite: 'Suomi NPP', daynight: 'N' }),
-  ...[34, 23, 12, 12, 12, 1, 1, 1].map((hoursBefore, step) =>
+  ...[23, 34, 12, 12, 12, 1, 1, 1].map((hoursBefore, step) =>
     feedRow({ lat: (38.72 + step / 100).toFixed(2), lon: -9.15, at: SEEN - hoursBefore * HOUR_MS }),
   ),
 ];
