@@ -1,6 +1,7 @@
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
+export const DAY_MINUTES = 1440;
 
 /** Milliseconds since the epoch. Passed in, so that tests and replays can hold it. */
 export type Clock = () => number;

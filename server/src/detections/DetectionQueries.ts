@@ -1,6 +1,8 @@
 import type { Bbox } from '@wildfire-map/core/geo';
 import { LINK_MINUTES } from '@wildfire-map/core/incidents/groupIncidents';
 import { INCIDENT_HISTORY_DAYS, type Incident } from '@wildfire-map/core/models/incident';
+import { statisticsOf, type Covers } from '@wildfire-map/core/statistics/statisticsOf';
+import { tallyDetections, type Tally } from '@wildfire-map/core/statistics/tallyDetections';
 import { DAY_MS, toMinute, windowMinutes, type WindowHours } from '@wildfire-map/core/time';
 import { collectGarbage } from '../collectGarbage';
 import { prepareJson, type PreparedReply } from '../http/preparedReply';
@@ -12,7 +14,7 @@ import { Incidents } from './Incidents';
 import { listDetections } from './listDetections';
 import { rowCountries } from './rowCountries';
 import { buildSnapshot, rowOfId, type Snapshot } from './snapshot';
-import { freshnessOf, historyMs, type SourceRecord } from './sourceRecord';
+import { covers, freshnessOf, historyMs, type SourceRecord } from './sourceRecord';
 
 /** Incidents whose oldest members have aged out are grouped again this often, in case those were a bridge. */
 const REGROUP_MINUTES = 60;
@@ -22,6 +24,7 @@ export class DetectionQueries {
   private snapshot = buildSnapshot(emptyRows(0));
   private countryOf = rowCountries(this.snapshot.rows);
   private incidents: Incidents | undefined;
+  private tally: Tally | undefined;
   private anchors: Int32Array;
   private anchorsStored = true;
 
@@ -33,12 +36,22 @@ export class DetectionQueries {
     this.snapshot = snapshot;
     this.countryOf = rowCountries(snapshot.rows);
     this.incidents = undefined;
+    this.tally = undefined;
     collectGarbage();
   }
 
   list(hours: WindowHours, box: Bbox, now: number, records: readonly SourceRecord[]): PreparedReply {
     const freshness = freshnessOf(records, windowMinutes(now, hours));
     return prepareJson({ ...freshness, ...listDetections(this.snapshot, this.countryOf, hours, box, now) });
+  }
+
+  /** One pass over the rows serves every region and window of that minute. */
+  statistics(hours: WindowHours, region: string, now: number, records: readonly SourceRecord[]): PreparedReply {
+    if (this.tally?.minute !== toMinute(now)) this.tally = tallyDetections(this.snapshot.rows, this.countryOf, now);
+    const isCovered: Covers = (source, span) =>
+      records.some((record) => record.source === source && covers(record, span));
+    const freshness = freshnessOf(records, windowMinutes(now, hours));
+    return prepareJson({ ...freshness, ...statisticsOf(this.tally, hours, region, isCovered) });
   }
 
   prepareIncidents(now: number): void {

@@ -4,6 +4,7 @@ import { detectionLookup, type DetectionLookup } from '../detections/detectionLo
 import { FirmsPolling } from '../detections/FirmsPolling';
 import type { Context, Feature } from '../feature';
 import { detectionRoutes } from '../routes/detectionRoutes';
+import { statisticsRoutes } from '../routes/statisticsRoutes';
 
 export interface DetectionsFeature extends Feature {
   lookup: DetectionLookup;
@@ -29,6 +30,7 @@ export function detectionsFeature(context: Context): DetectionsFeature {
     lookup: detectionLookup(() => index.current, clock),
     async routes(app) {
       detectionRoutes(app, index, clock);
+      statisticsRoutes(app, index, clock);
       await polling.publish();
       groupIncidents();
     },
