@@ -17,8 +17,8 @@ export const CLUSTER_COLORS = [
 /** Purple, which neither detections nor danger use, by age step from the newest. White reads on each `light`. */
 export const BURNED_COLORS = [
   { light: '#6A1282', dark: '#EBA8FA' },
-  { light: '#8A559E', dark: '#B98AD0' },
-  { light: '#766C82', dark: '#A297B0' },
+  { light: '#8B45AB', dark: '#C08AE6' },
+  { light: '#7C66B4', dark: '#9C8AD6' },
 ] as const;
 
 export const LAND_COVER_COLORS = {

@@ -2,8 +2,8 @@
 import { BURNED_COLORS } from '../../constants/palette';
 import type { Look } from '../bridge/scene';
 
-/** By age step, newest first. Older burns are both duller and fainter, so age reads without hue. */
-const FILL_OPACITY = [0.45, 0.33, 0.2];
+/** By age step, newest first. Older burns are both bluer and fainter, so age reads without hue. */
+const FILL_OPACITY = [0.38, 0.26, 0.15];
 
 /** The radius of a mark, and of a group from ten and from a hundred burns. */
 export const BURN_MARK_RADIUS = { single: 3.5, few: 5, tens: 6.5, hundreds: 8.5 } as const;
