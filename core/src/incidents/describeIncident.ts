@@ -1,7 +1,7 @@
 import { polygonHull } from 'd3-polygon';
 import { DEGREE_UNITS } from '../cells/packedDetection';
 import type { Incident } from '../models/incident';
-import { MINUTE_MS, toIso, toMinute } from '../time';
+import { DAY_MINUTES, MINUTE_MS, toIso, toMinute } from '../time';
 import type { Sightings } from './groupIncidents';
 
 export type IncidentFigures = Pick<
@@ -21,7 +21,6 @@ export type IncidentFigures = Pick<
 type Point = [lon: number, lat: number];
 
 const HALF_TURN = 180 * DEGREE_UNITS;
-const DAY_MINUTES = 24 * 60;
 
 /** Satellites pass about twice a day, so a shorter step would chart their orbits and not the fire. */
 const SHORT_STEP = { hours: 12, upToDays: 4 };

@@ -19,9 +19,14 @@ const trendSchema = z.object({
   count: countSchema.describe('Every detection of the window.'),
   compared: countSchema
     .nullable()
-    .describe('Those of the satellites that can be compared, without the last 3 h. Null when there is no such satellite.'),
+    .describe(
+      'Those of the satellites that can be compared, without the last 3 h. Null when there is no such satellite.',
+    ),
   previous: countSchema.nullable().describe('The same for the window before.'),
-  changePct: z.number().nullable().describe('From `previous` to `compared`, to a tenth. Null if `previous` is 0 or null.'),
+  changePct: z
+    .number()
+    .nullable()
+    .describe('From `previous` to `compared`, to a tenth. Null if `previous` is 0 or null.'),
 });
 
 const dailyCountSchema = z.object({

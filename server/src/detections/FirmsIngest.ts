@@ -1,6 +1,6 @@
 import { hash } from 'node:crypto';
 import type { Source } from '@wildfire-map/core/satellites';
-import { DAY_MS, HOUR_MS, MINUTE_MS, toIsoDate, toMinute } from '@wildfire-map/core/time';
+import { DAY_MINUTES, DAY_MS, HOUR_MS, MINUTE_MS, toIsoDate, toMinute } from '@wildfire-map/core/time';
 import { transfer } from 'comlink';
 import { collectGarbage } from '../collectGarbage';
 import type { Config } from '../config';
@@ -8,7 +8,7 @@ import { askProvider, ProviderError, type ProviderReply } from '../providers/ask
 import { areaPath, bulkPath, DAYS_BEFORE_TODAY, MAX_AREA_DAYS, type BulkFile } from '../providers/firms/firmsPaths';
 import { readFirmsCsv } from '../providers/firms/readFirmsCsv';
 import type { Delivery, DetectionStore } from '../store/DetectionStore';
-import { DAY_MINUTES, dayOf, firstKeptDay, spanOfDays } from './days';
+import { dayOf, firstKeptDay, spanOfDays } from './days';
 import type { DetectionRows } from './detectionRows';
 import { buffersOf, buildSnapshot, copySnapshot, type Snapshot } from './snapshot';
 import { addSpan, covers, type SourceRecord } from './sourceRecord';

@@ -1,7 +1,6 @@
-import { DAY_MS } from '@wildfire-map/core/time';
+import { DAY_MINUTES, DAY_MS } from '@wildfire-map/core/time';
 import type { MinuteSpan } from './snapshot';
 
-export const DAY_MINUTES = 1440;
 export const KEPT_DAYS = 15;
 
 /** UTC days since the epoch. */

@@ -1,6 +1,6 @@
 import { DEGREE_UNITS } from '@wildfire-map/core/cells/packedDetection';
 import { PERSISTENT_HEAT } from '@wildfire-map/core/models/incident';
-import { DAY_MINUTES } from './days';
+import { DAY_MINUTES } from '@wildfire-map/core/time';
 import { visitNear, type MinuteSpan, type Snapshot } from './snapshot';
 
 /** On how many of the span's days, counted back from its end in steps of 24 h, heat was seen close to a row. */

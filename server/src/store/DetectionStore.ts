@@ -1,6 +1,6 @@
 import { SOURCES, type Source } from '@wildfire-map/core/satellites';
+import { DAY_MINUTES } from '@wildfire-map/core/time';
 import type Database from 'better-sqlite3';
-import { DAY_MINUTES } from '../detections/days';
 import { emptyRows, joinRows, pickRows, ROW_BYTES, viewRows, type DetectionRows } from '../detections/detectionRows';
 import { mergeDay } from '../detections/mergeDay';
 import type { MinuteSpan } from '../detections/snapshot';
