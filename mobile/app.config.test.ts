@@ -2,6 +2,7 @@
 import { execFileSync } from 'node:child_process';
 import { existsSync, readFileSync, readdirSync } from 'node:fs';
 import { join } from 'node:path';
+import withoutHttpCache from './config/withoutHttpCache';
 import { dependencies } from './package.json';
 
 const PERMISSIONS = ['ACCESS_COARSE_LOCATION', 'ACCESS_FINE_LOCATION', 'ACCESS_NETWORK_STATE', 'INTERNET', 'VIBRATE'];
@@ -46,7 +47,7 @@ it('asks iOS for location while in use and nothing else, in both languages', () 
   const reason = 'NSLocationWhenInUseUsageDescription';
   expect(Object.keys(infoPlist).filter((key) => /UsageDescription|BackgroundModes/.test(key))).toEqual([reason]);
   expect(entitlements).toEqual({});
-  const [english, french] = ['en', 'fr'].map((language) => require(config.locales[language]).ios[reason]);
+  const [english, french] = ['en', 'fr'].map((language) => jest.requireActual(config.locales[language]).ios[reason]);
   expect(infoPlist[reason]).toBe(english);
   expect(french).toContain('Votre position');
 });
@@ -68,7 +69,7 @@ it("turns off iOS's HTTP cache in Expo's own AppDelegate, once", async () => {
   const contents = execFileSync('tar', ['-xzOf', template, 'package/ios/HelloWorld/AppDelegate.swift'], {
     encoding: 'utf8',
   });
-  const { appDelegate } = require('./config/withoutHttpCache')({}).mods.ios;
+  const { appDelegate } = withoutHttpCache({}).mods.ios;
   const { modResults } = await appDelegate(await appDelegate({ modRequest: {}, modResults: { contents } }));
   expect(modResults.contents.match(/URLCache\(memoryCapacity: 0, diskCapacity: 0/g)).toHaveLength(1);
   expect(config.plugins).toContain('./config/withoutHttpCache');

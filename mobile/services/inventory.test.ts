@@ -24,7 +24,7 @@ const using = (pattern) =>
     .sort();
 
 it('declares exactly the fields of every store in the app', () => {
-  for (const path of using(/= localStore[(<]/)) require(join(root, path));
+  for (const path of using(/= localStore[(<]/)) jest.requireActual(join(root, path));
   const stores = jest.mocked(localStore).mock.calls.map(([options]) => options);
   expect(stores.length).toBeGreaterThanOrEqual(3);
   for (const { name, schema } of stores) {

@@ -9,7 +9,7 @@ const carriedBy = (route: string) => fieldsOf(INVENTORY.filter(({ routes }) => r
 
 describe('the inventory', () => {
   it('declares exactly the fields of reports and erasures', () => {
-    const { reports: _, ...envelope } = batchSchema.shape;
+    const envelope = batchSchema.omit({ reports: true }).shape;
     const shapes = [envelope, ...reportSchema.options.map(({ shape }) => shape)];
     expect(new Set(shapes.flatMap(Object.keys))).toEqual(carriedBy('POST /diagnostics'));
     expect(new Set(Object.keys(erasureSchema.shape))).toEqual(carriedBy('DELETE /diagnostics'));

@@ -21,7 +21,11 @@ export function ReportRow({ report }: { report: Report }) {
             {report.kind === 'usage' ? t(`privacy.events.${report.event}`) : t(`privacy.reports.kinds.${report.kind}`)}
           </Text>
           <Text variant="secondary" color="muted">
-            {t('privacy.reports.summary', { date: format.date(report.day), number: format.number(report.count) })}
+            {t('privacy.reports.summary', {
+              count: report.count,
+              date: format.date(report.day),
+              number: format.number(report.count),
+            })}
           </Text>
         </View>
         <Icon name={open ? 'chevron-up' : 'chevron-down'} size={13} />

@@ -1,13 +1,16 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { FONTS, SPACE } from '@/constants/theme';
 
 /** Data as the app holds it, for the user to check. Anything but text is shown as JSON. */
 export function Verbatim({ value }: { value: unknown }) {
   return (
-    <Text selectable variant="secondary" style={styles.text}>
-      {typeof value === 'string' ? value : JSON.stringify(value, null, 2)}
-    </Text>
+    // Focusable, so that a keyboard can scroll a screen that has no control.
+    <View tabIndex={0}>
+      <Text selectable variant="secondary" style={styles.text}>
+        {typeof value === 'string' ? value : JSON.stringify(value, null, 2)}
+      </Text>
+    </View>
   );
 }
 

@@ -14,7 +14,7 @@ import { countUsage, reportCrash } from './record';
 import { NO_REPORTER, saveReporter, useReporter } from './reporterStore';
 import { loadDiagnostics, startDiagnostics } from './startDiagnostics';
 
-jest.mock('expo-crypto', () => ({ getRandomValues: require('node:crypto').randomFillSync }));
+jest.mock('expo-crypto', () => ({ getRandomValues: jest.requireActual('node:crypto').randomFillSync }));
 jest.mock('../shareJson');
 
 let api;
