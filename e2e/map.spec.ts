@@ -124,8 +124,9 @@ test('“Show on map” fits the whole incident above the sheet', async ({ map, 
   const sheet = await map.openDetectionNear(SEVILLE);
   await sheet.getByRole('button', { name: 'Show on map' }).tap();
   await expect.poll(() => map.total()).toBe(100);
-  const { marks } = await map.settled();
+  const { camera, marks } = await map.settled();
   expect(Math.max(...marks.map(({ y }) => y))).toBeLessThan((await sheet.boundingBox()).y);
+  expect(camera.zoom, 'it fills the space that the sheet leaves').toBeGreaterThan(10);
 });
 
 test('with a keyboard, the list leads from the world to a detection and back out', async ({ page, map, openApp }) => {

@@ -1,4 +1,5 @@
 import { feedHealth } from '@wildfire-map/core/feedHealth';
+import { TTL_MS } from '@wildfire-map/core/time';
 import { useDatasetStore } from '@/services/datasetStore';
 import { judgeData, type DataHealth } from '@/services/judgeData';
 import type { Detections } from './useDetections';
@@ -6,10 +7,12 @@ import { useNow } from './useNow';
 import { useStatus } from './useStatus';
 
 export function useDataHealth(detections: Detections): DataHealth {
-  const { data: status, storedAt } = useStatus();
+  const { data: status, state, storedAt } = useStatus();
   const now = useNow();
   const clockIsHeld = useDatasetStore(({ dataset }) => typeof dataset?.heldAt === 'number');
   // Feeds are judged by the backend's clock, since the phone's may be wrong.
   const elapsed = clockIsHeld ? 0 : Math.max(0, now - (storedAt ?? now));
-  return judgeData(detections, status && feedHealth(status, Date.parse(status.now) + elapsed, clockIsHeld));
+  // A status that could not be renewed says nothing about the feeds as they are now.
+  const isKnown = status && state === 'fresh' && elapsed < 2 * TTL_MS.detections;
+  return judgeData(detections, isKnown ? feedHealth(status, Date.parse(status.now) + elapsed, clockIsHeld) : undefined);
 }

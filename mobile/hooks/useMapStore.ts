@@ -32,7 +32,7 @@ interface MapState {
   /** Waits here until the map takes it. */
   cameraRequest: CameraCommand | null;
   /** An incident shown on the map, with the detection that led to it. */
-  highlight: { outline: Ring; detection: MapDetection } | null;
+  highlight: { outline: Ring; bbox: Bbox; detection: MapDetection } | null;
   /** Each fix of this run, newest first. They stay in memory. */
   positions: LatLon[];
   /** Why there is no map. */
@@ -68,8 +68,9 @@ export const moveCamera = (cameraRequest: CameraCommand): void => set({ cameraRe
 export const showOnMap = (cameraRequest: CameraCommand): void =>
   set({ sheet: null, covered: UNCOVERED, listOpen: false, highlight: null, cameraRequest });
 
+/** The map fits it for as long as this detection's sheet is open. Closing that leads to the map, not back to a list. */
 export const showIncident = ({ bbox, outline }: Incident, detection: MapDetection): void =>
-  set({ listOpen: false, highlight: { outline, detection }, cameraRequest: { kind: 'fit', box: bbox } });
+  set({ listOpen: false, sheet: { kind: 'detection', detection }, highlight: { outline, bbox, detection } });
 
 export const clearHighlight = (): void => set({ highlight: null });
 

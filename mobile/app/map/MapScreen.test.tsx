@@ -102,6 +102,15 @@ it('stops calling a view empty once its refresh has failed', async () => {
   expect(screen.queryByText(EMPTY)).toBeNull();
 });
 
+it('does not blame the satellites for a long time offline', async () => {
+  await open();
+  api.mode = 'offline';
+  jest.setSystemTime(NOW + 6 * HOUR_MS);
+  await wait(HOUR_MS);
+  expect(screen.getByText(/^Stale, updated 7.h ago$/)).toBeVisible();
+  expect(screen.queryByText(/No satellite has reported/)).toBeNull();
+});
+
 it('tells a backend that is starting from one that is broken', async () => {
   changeSources(() => ({ state: 'pending', lastSuccess: null, newestObservation: null }), { fetchedAt: null });
   api.fixtures.detectionCell = () => Promise.reject(new ApiFailure('server', 503));

@@ -39,10 +39,13 @@ export function DetectionMap({ initialCamera, detections, top }: DetectionMapPro
   const covered = useMapStore((state) => state.covered);
   const hasError = useMapStore((state) => state.mapError !== null);
   const settledView = useMapStore(({ view }) => (view?.settled ? view : null));
-  // Once its incident has been fitted, the camera is left alone.
-  const selected = useMapStore(({ sheet, highlight }) => {
+  const incident = useMapStore(({ sheet, highlight }) =>
+    sheet?.kind === 'detection' && sheet.detection === highlight?.detection ? highlight : null,
+  );
+  const selected = useMapStore(({ sheet }) => {
     if (sheet?.kind === 'burned') return sheet.at;
-    return sheet?.kind === 'detection' && sheet.detection !== highlight?.detection ? sheet.detection : null;
+    if (sheet?.kind === 'cluster') return sheet.detections[0];
+    return sheet?.kind === 'detection' ? sheet.detection : null;
   });
 
   useEffect(() => {
@@ -54,8 +57,9 @@ export function DetectionMap({ initialCamera, detections, top }: DetectionMapPro
   }, [request]);
 
   useEffect(() => {
-    if (selected && !listOpen) canvas.current?.keepInSight(selected);
-  }, [selected, covered, listOpen]);
+    if (incident) canvas.current?.fitBox(incident.bbox);
+    else if (selected && !listOpen) canvas.current?.keepInSight(selected);
+  }, [incident, selected, covered, listOpen]);
 
   if (hasError) return null;
   return (

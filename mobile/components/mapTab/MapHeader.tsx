@@ -21,7 +21,7 @@ interface MapHeaderProps {
 }
 
 /** With large text the header scrolls, and takes at most this share of the screen's height. */
-const SHARE = { overMap: 0.5, overList: 0.25, overSheet: 0.13 };
+const SHARE = { overMap: 0.6, overList: 0.25, overSheet: 0.13 };
 
 /** The banner, and under it whatever must be said about the view. */
 export function MapHeader({ detections, health, onBannerBottom }: MapHeaderProps) {
