@@ -106,7 +106,7 @@ it('does not blame the satellites for a long time offline', async () => {
   await open();
   api.mode = 'offline';
   jest.setSystemTime(NOW + 6 * HOUR_MS);
-  await wait(HOUR_MS);
+  await wait(1.1 * HOUR_MS);
   expect(screen.getByText(/^Stale, updated 7.h ago$/)).toBeVisible();
   expect(screen.queryByText(/No satellite has reported/)).toBeNull();
 });
