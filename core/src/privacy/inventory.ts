@@ -91,7 +91,7 @@ const ITEMS = {
       'GET /basemap/:kind/:id/:z/:x/:y',
       'GET /danger/:day/:z/:x/:y.png',
     ],
-    fields: ['z', 'x', 'y', 'window', 'kind', 'id', 'day', 'date'],
+    fields: ['z', 'x', 'y', 'window', 'kind', 'id', 'day', 'date', 'edition'],
   },
   areaAroundPlace: {
     ...IN_REQUEST,
