@@ -7,6 +7,7 @@ import { apiAddress } from '@/services/apiAddress';
 import { useBaseMap } from './useBaseMap';
 import { useBottomInset } from './useBottomInset';
 import { useBurnedAreas } from './useBurnedAreas';
+import { useDanger } from './useDanger';
 import type { Detections } from './useDetections';
 import { useLanguage } from './useLanguage';
 import { useMapStore } from './useMapStore';
@@ -24,6 +25,7 @@ export function useMapScene({ pieces, inView, hours, failure }: Detections, top:
   const tabBar = useBottomInset();
   const now = useNow();
   const burned = useBurnedAreas();
+  const { drawn: danger } = useDanger();
   const language = useLanguage();
   const baseMap = useBaseMap();
   const reducedMotion = useReducedMotion();
@@ -41,6 +43,7 @@ export function useMapScene({ pieces, inView, hours, failure }: Detections, top:
     burned: burned.shown
       ? { pieces: burned.pieces, today: dayAt(now), selectedId: sheet?.kind === 'burned' ? sheet.burn.id : null }
       : null,
+    danger,
     selection: selected ? { id: selected.id, lat: selected.lat, lon: selected.lon } : null,
     incident: highlight?.outline ?? null,
     user: user ?? null,

@@ -1,8 +1,9 @@
 import { latToY, yToLat } from '@wildfire-map/core/grid';
-import { LngLat, Map as MapLibre, setWorkerUrl } from 'maplibre-gl';
+import { addProtocol, LngLat, Map as MapLibre, setWorkerUrl } from 'maplibre-gl';
 import type { Camera } from './bridge/appMessage';
 import { keepOnWorld, MAX_ZOOM } from './camera/aim';
 import type { Size } from './camera/viewport';
+import { DANGER_PROTOCOL, loadDangerTile } from './overlays/loadDangerTile';
 
 /** MapLibre's worker as text, put in by the build. */
 declare const MAPLIBRE_WORKER: string;
@@ -13,6 +14,7 @@ const WHOLE_WORLD: Camera = { lat: 20, lon: 10, zoom: -2 };
 export function createMap(size: Size, camera: Camera | null, reduceMotion: boolean): MapLibre {
   // The ending makes MapLibre start a classic worker, the one kind that a page with no origin can start from a blob.
   setWorkerUrl(`${URL.createObjectURL(new Blob([MAPLIBRE_WORKER], { type: 'text/javascript' }))}#.cjs`);
+  addProtocol(DANGER_PROTOCOL, loadDangerTile);
 
   const { lat, lon, zoom } = camera ?? WHOLE_WORLD;
   const map = new MapLibre({

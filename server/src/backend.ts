@@ -4,6 +4,7 @@ import { createApp, type App } from './app';
 import type { Context, Feature } from './feature';
 import { basemapFeature } from './features/basemapFeature';
 import { burnedFeature } from './features/burnedFeature';
+import { dangerFeature } from './features/dangerFeature';
 import { detectionsFeature } from './features/detectionsFeature';
 import { diagnosticsFeature } from './features/diagnosticsFeature';
 import { weather } from './features/weather';
@@ -26,6 +27,7 @@ export async function startBackend(context: Context, webRoot?: string): Promise<
   const features: Feature[] = [
     detections,
     burnedFeature(context, detections.lookup),
+    dangerFeature(context),
     weather(context),
     basemapFeature(context),
     diagnosticsFeature(context),

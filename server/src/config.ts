@@ -35,6 +35,10 @@ const configSchema = z.object({
     .optional(),
   BASEMAP_FILE: z.string().optional(),
   IMAGERY_FILE: z.string().optional(),
+  DANGER_WIDTH: z
+    .enum(['256', '512', '1024', '2048', '4096'], 'must be 256, 512, 1024, 2048 or 4096')
+    .default('4096')
+    .transform(Number),
   FIRMS_URL: origin('https://firms.modaps.eosdis.nasa.gov'),
   EFFIS_URL: origin('https://maps.effis.emergency.copernicus.eu'),
   EFFIS_API_URL: origin('https://api.effis.emergency.copernicus.eu'),

@@ -15,7 +15,7 @@ export function MapCredits() {
   const withImagery = usePreferences(({ mapStyle }) => mapStyle !== 'standard');
   const isApproximate = useMapStore(({ view }) => isBaseMapApproximate(view?.zoom ?? 0, baseMap));
   return (
-    <Text color="muted" numberOfLines={1} allowFontScaling={false} style={styles.credits}>
+    <Text color="muted" allowFontScaling={false} style={styles.credits}>
       {isApproximate && (
         <Text allowFontScaling={false} style={styles.warning}>
           {t('map.approximate')}

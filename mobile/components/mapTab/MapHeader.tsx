@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BurnedWarning } from '@/components/burned/BurnedWarning';
+import { DangerTag } from '@/components/danger/DangerTag';
 import { SPACE } from '@/constants/theme';
 import type { Detections } from '@/hooks/useDetections';
 import { useLargeText } from '@/hooks/useLargeText';
@@ -50,6 +51,7 @@ export function MapHeader({ detections, health, onBannerBottom }: MapHeaderProps
   ) : (
     <>
       {hasHighlight ? <IncidentTag /> : <AbsenceNotice floating absence={health.absence} />}
+      <DangerTag />
       <BurnedWarning />
     </>
   );

@@ -1,6 +1,7 @@
 import { baseMapCredit } from '@wildfire-map/core/baseMap';
 import { useTranslation } from 'react-i18next';
 import { BurnedLayerSwitch } from '@/components/burned/BurnedLayerSwitch';
+import { DangerLayerSwitch } from '@/components/danger/DangerLayerSwitch';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
@@ -25,6 +26,7 @@ export function MapMenu() {
         value={mapStyle}
         onChange={(value) => void setPreferences({ mapStyle: value })}
       />
+      <DangerLayerSwitch />
       <BurnedLayerSwitch />
       <MenuSection title={t('map.legend.title')}>
         <DetectionLegend />

@@ -2,6 +2,7 @@ import type { BaseMap } from '@wildfire-map/core/baseMap';
 import type { Piece } from '@wildfire-map/core/cells/piece';
 import type { LatLon } from '@wildfire-map/core/geo';
 import type { BurnedCell } from '@wildfire-map/core/models/burnedCell';
+import type { DangerTile } from '@wildfire-map/core/models/dangerMeta';
 import type { DetectionCell } from '@wildfire-map/core/models/detectionCell';
 import type { WindowHours } from '@wildfire-map/core/time';
 
@@ -29,6 +30,8 @@ export interface BurnedScene {
   selectedId: string | null;
 }
 
+export type DangerScene = Pick<DangerTile, 'layer' | 'maxZoom' | 'overview'>;
+
 /** The pixels along each edge that bars and sheets cover. The camera aims at what is left. */
 export interface Insets {
   top: number;
@@ -48,6 +51,8 @@ export interface Scene {
   detections: DetectionScene;
   /** Null while the layer is off. */
   burned?: BurnedScene | null;
+  /** Null while the layer is off, or has nothing for the day. */
+  danger?: DangerScene | null;
   selection: (LatLon & { id: string }) | null;
   /** The outline of the highlighted incident. */
   incident: Ring | null;

@@ -1,7 +1,14 @@
 import { burnedOverlay } from './burnedOverlay';
+import { dangerOverlay } from './dangerOverlay';
 import { footprintOverlay, selectedFootprintOverlay } from './footprintOverlay';
 import { incidentOverlay } from './incidentOverlay';
 import type { Overlay } from './Overlay';
 
 /** From the lowest to the highest. */
-export const OVERLAYS: Overlay[] = [burnedOverlay, incidentOverlay, footprintOverlay, selectedFootprintOverlay];
+export const OVERLAYS: Overlay[] = [
+  dangerOverlay,
+  burnedOverlay,
+  incidentOverlay,
+  footprintOverlay,
+  selectedFootprintOverlay,
+];

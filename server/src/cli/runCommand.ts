@@ -15,6 +15,7 @@ Settings, as environment variables:
   CONTACT         your email or web address, which the providers see in the User-Agent
   FIRMS_KEY       a free NASA FIRMS key, to fill in the second week of history
   TRUST_PROXY     proxies whose X-Forwarded-For is believed: loopback (the default), none, or addresses
+  DANGER_WIDTH    pixels across the world's fire danger image: 4096 (the default), or halved down to 256
   BASEMAP_FILE, IMAGERY_FILE
                   PMTiles files to use in place of the built-in maps
   FIRMS_URL, EFFIS_URL, EFFIS_API_URL, WEATHER_URL

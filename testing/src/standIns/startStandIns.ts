@@ -5,6 +5,7 @@ import { rowFeed } from '../feeds/rowFeed';
 import { FireGenerator, type GeneratorOptions } from '../generator/FireGenerator';
 import type { ProviderOutline } from '../outlines/providerOutline';
 import { BurnedStandIn } from './BurnedStandIn';
+import { DangerStandIn } from './DangerStandIn';
 import { FirmsStandIn } from './FirmsStandIn';
 import type { StandInData } from './standInRoute';
 import { StandInServer } from './StandInServer';
@@ -31,10 +32,16 @@ export async function startStandIns(clock: Clock, { rows = [], outlines, replay 
   const providers = {
     firms: new FirmsStandIn(data.generator ?? rowFeed(rows.concat(recording.rows))),
     burned: new BurnedStandIn(data, outlines),
+    danger: new DangerStandIn(data),
     weather: new WeatherStandIn(),
   };
   const routes = Object.values(providers).flatMap((provider) => provider.routes);
-  const server = new StandInServer(routes, clock);
+  const server = new (class extends StandInServer {
+    /** Full-size danger images would cost every test backend seconds. */
+    override get origins() {
+      return { ...super.origins, DANGER_WIDTH: generate ? '1024' : '256' };
+    }
+  })(routes, clock);
   await server.listen();
   return Object.assign(server, providers, data, { recording });
 }
