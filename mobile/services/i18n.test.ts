@@ -15,17 +15,31 @@ test('both languages have the same strings', () => {
   expect(keys(french)).toEqual(keys(english));
 });
 
-test('a translation keeps its placeholders', () => {
-  const differing = [...english].filter(
-    ([key, text]) =>
-      !key.endsWith('_one') && String(placeholders(text)) !== String(placeholders(french.get(key) ?? '')),
-  );
-  expect(differing).toEqual([]);
+test('no string is empty', () => {
+  expect([...english, ...french].filter(([, text]) => !text.trim())).toEqual([]);
 });
 
-test('every French plural has the form that whole millions take', () => {
-  const plurals = [...french.keys()].filter((key) => key.endsWith('_other'));
-  expect(plurals.filter((key) => !french.has(key.replace(/other$/, 'many')))).toEqual([]);
+test('a translation keeps its placeholders', () => {
+  // An English singular may spell its number out, but a French one also serves for 0.
+  const inEnglish = (key) => english.get(key.replace(/_(one|many)$/, '_other')) ?? '';
+  const differing = [...french].filter(
+    ([key, text]) => String(placeholders(text)) !== String(placeholders(inEnglish(key))),
+  );
+  const unknown = [...english].filter(([key, text]) =>
+    placeholders(text).some((name) => !inEnglish(key).includes(name)),
+  );
+  expect([...differing, ...unknown]).toEqual([]);
+});
+
+test.each([
+  ['English', english, ['one', 'other']],
+  ['French', french, ['one', 'many', 'other']],
+])('every %s plural has all its forms', (_language, strings, forms) => {
+  const stems = [...strings.keys()].flatMap((key) => key.match(/^(.+)_(one|many|other)$/)?.[1] ?? []);
+  expect(stems.length).toBeGreaterThan(0);
+  expect(stems.flatMap((stem) => forms.map((form) => `${stem}_${form}`)).filter((key) => !strings.has(key))).toEqual(
+    [],
+  );
 });
 
 test('French counts 0 as singular on an engine without plural rules', () => {
@@ -36,6 +50,7 @@ test('French counts 0 as singular on an engine without plural rules', () => {
       const t = jest.requireActual('./i18n').i18n.getFixedT('fr');
       expect(t('detail.trend.new.note', { count: 0, last: '0' })).toMatch(/^0 détection /);
       expect(t('detail.trend.new.note', { count: 2, last: '2' })).toMatch(/^2 détections /);
+      expect(t('map.list.count', { count: 1e6, number: 'N' })).toMatch(/^N.détections$/);
     });
   } finally {
     Intl.PluralRules = PluralRules;
