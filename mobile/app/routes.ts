@@ -3,7 +3,7 @@ import type { ItemName } from '@wildfire-map/core/privacy/inventory';
 import type { ChosenPreference } from './settings/preferenceChoices';
 
 export type MapRoutes = { Map: undefined };
-export type StatisticsRoutes = { Statistics: undefined };
+export type StatisticsRoutes = { Statistics: undefined; Region: undefined };
 export type PlacesRoutes = { Places: undefined };
 
 export type SettingsRoutes = {

@@ -1,12 +1,11 @@
 import { feedHealth } from '@wildfire-map/core/feedHealth';
 import { TTL_MS } from '@wildfire-map/core/time';
 import { useDatasetStore } from '@/services/datasetStore';
-import { judgeData, type DataHealth } from '@/services/judgeData';
-import type { Detections } from './useDetections';
+import { judgeData, type DataHealth, type LoadedCount } from '@/services/judgeData';
 import { useNow } from './useNow';
 import { useStatus } from './useStatus';
 
-export function useDataHealth(detections: Detections): DataHealth {
+export function useDataHealth(detections: LoadedCount): DataHealth {
   const { data: status, state, storedAt } = useStatus();
   const now = useNow();
   const clockIsHeld = useDatasetStore(({ dataset }) => typeof dataset?.heldAt === 'number');

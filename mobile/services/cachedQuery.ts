@@ -37,7 +37,7 @@ let trustedSince = Date.now();
 const queryKeyOf = ({ name, path }: ApiCall<unknown>, epoch: number) => ['backend', epoch, name, path] as const;
 
 /** A reply from the future has expired too: the phone's clock was put back. */
-export function isExpired({ storedAt }: Holding<unknown>, ttlMs: number): boolean {
+export function isExpired({ storedAt }: { storedAt: number }, ttlMs: number): boolean {
   const age = Date.now() - storedAt;
   return age < 0 || age >= ttlMs;
 }

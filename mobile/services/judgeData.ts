@@ -21,7 +21,13 @@ export interface DataHealth {
   absence: Absence | null;
 }
 
-export function judgeData(detections: Detections, feeds: FeedHealth | undefined): DataHealth {
+/** How a count of detections was loaded, for the map or for the statistics. */
+export type LoadedCount = Pick<
+  Detections,
+  'state' | 'failure' | 'fetchedAt' | 'incomplete' | 'detail' | 'isLoading' | 'isExpired'
+> & { inView: { total: number } };
+
+export function judgeData(detections: LoadedCount, feeds: FeedHealth | undefined): DataHealth {
   const { state, failure, fetchedAt, detail, isLoading, isExpired, inView } = detections;
   const hasData = fetchedAt !== null;
   const frozenSince = feeds?.frozenSince ?? null;

@@ -12,8 +12,15 @@ const ICONS: Record<Exclude<Absence, 'loading'>, IconName> = {
   starting: 'satellite-dish',
 };
 
-/** Says why the view shows no detection. */
-export function AbsenceNotice({ absence, floating }: { absence: Absence | null; floating?: boolean }) {
+interface AbsenceNoticeProps {
+  absence: Absence | null;
+  /** Whose wording to use. */
+  tab?: 'map' | 'statistics';
+  floating?: boolean;
+}
+
+/** Says why no detection is shown. */
+export function AbsenceNotice({ absence, tab = 'map', floating }: AbsenceNoticeProps) {
   const { t } = useTranslation();
   const { refresh, refreshing } = useRefresh();
   if (!absence || absence === 'loading') return null;
@@ -22,8 +29,8 @@ export function AbsenceNotice({ absence, floating }: { absence: Absence | null; 
     <Notice
       floating={floating}
       icon={ICONS[absence]}
-      title={t(`map.absence.${absence}.title`)}
-      message={t(`map.absence.${absence}.message`)}
+      title={t(`${tab}.absence.${absence}.title`)}
+      message={t(`${tab}.absence.${absence}.message`)}
       action={canRetry ? { label: t(refreshing ? 'common.loading' : 'common.retry'), onPress: refresh } : undefined}
     />
   );

@@ -1,16 +1,14 @@
-import { WINDOW_HOURS } from '@wildfire-map/core/time';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FloatingButtons } from '@/components/ui/FloatingButtons';
 import { Glass } from '@/components/ui/Glass';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { WindowControl } from '@/components/WindowControl';
 import { SPACE } from '@/constants/theme';
 import { themedStyles } from '@/hooks/themedStyles';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { useLocate } from '@/hooks/useLocate';
 import { openSheet, setListOpen, useMapStore } from '@/hooks/useMapStore';
-import { setPreferences, usePreferences } from '@/hooks/usePreferences';
 import { floatingStyles } from './floatingStyles';
 import { MapCredits } from './MapCredits';
 import { STACKING } from './stacking';
@@ -25,7 +23,6 @@ export function MapControls() {
   const isNarrow = useWindowDimensions().width < NARROW;
   const safe = useSafeAreaInsets();
   const bottom = useBottomInset();
-  const hours = usePreferences((preferences) => preferences.windowHours);
   const listOpen = useMapStore((state) => state.listOpen);
   const sidePanel = useMapStore(({ covered }) => covered.left);
   const { locate, isLocating } = useLocate();
@@ -34,12 +31,7 @@ export function MapControls() {
     <View style={[styles.controls, { bottom, left: Math.max(safe.left, sidePanel), right: safe.right }]}>
       <View style={[styles.row, listOpen ? styles.bar : styles.floating, listOpen && isNarrow && styles.narrowBar]}>
         <Glass style={[floatingStyles.card, styles.window, listOpen && styles.flat]}>
-          <SegmentedControl
-            label={t('map.window.label')}
-            choices={WINDOW_HOURS.map((value) => ({ value, label: t(`map.window.${value}`) }))}
-            value={hours}
-            onChange={(windowHours) => void setPreferences({ windowHours })}
-          />
+          <WindowControl />
         </Glass>
         <FloatingButtons
           row={listOpen}

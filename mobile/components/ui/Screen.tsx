@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DatasetLabel } from '@/components/DatasetLabel';
 import { SIZE, SPACE } from '@/constants/theme';
@@ -11,11 +11,13 @@ import { useLargeText } from '@/hooks/useLargeText';
 interface ScreenProps {
   /** False for a screen that holds its own list, which then pads its end with `useBottomInset`. */
   scroll?: boolean;
+  /** Pull to refresh. */
+  pull?: { refresh: () => void; refreshing: boolean };
   children: ReactNode;
 }
 
 /** The body of a screen under a stack's header: clear of the notch and the tab bar, and centred when wide. */
-export function Screen({ scroll = true, children }: ScreenProps) {
+export function Screen({ scroll = true, pull, children }: ScreenProps) {
   const styles = useStyles();
   const { left, right } = useSafeAreaInsets();
   const bottom = useBottomInset();
@@ -33,6 +35,7 @@ export function Screen({ scroll = true, children }: ScreenProps) {
         <ScrollView
           automaticallyAdjustKeyboardInsets
           keyboardShouldPersistTaps="handled"
+          refreshControl={pull && <RefreshControl refreshing={pull.refreshing} onRefresh={pull.refresh} />}
           contentContainerStyle={[styles.content, styles.padded, { paddingBottom: bottom + SPACE.xl }]}
         >
           {!pinLabel && label}
